@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// A web bundle has the app config compiled in, and Metro's cache cannot see it change.
+config.cacheVersion = [process.env.API_URL, process.env.BUGSNAG_KEY].join();
+
+module.exports = config;

@@ -1,0 +1,43 @@
+const fs = require('node:fs/promises');
+const path = require('node:path');
+const zlib = require('node:zlib');
+const { parseArgs, promisify } = require('node:util');
+const { expo } = require('./lib/expo');
+const { main } = require('./lib/main');
+const { fromRoot } = require('./lib/paths');
+
+const COMPRESSORS = {
+  gz: (data) => promisify(zlib.gzip)(data, { level: 9 }),
+  br: (data) =>
+    promisify(zlib.brotliCompress)(data, {
+      params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 },
+    }),
+};
+
+async function precompress(folder) {
+  const names = await fs.readdir(folder, { recursive: true });
+  for (const name of names.filter((file) => /\.(js|css|ttf)$/.test(file))) {
+    const file = path.join(folder, name);
+    const data = await fs.readFile(file);
+    for (const [extension, compress] of Object.entries(COMPRESSORS)) {
+      await fs.writeFile(`${file}.${extension}`, await compress(data));
+    }
+  }
+}
+
+main(async () => {
+  const { values } = parseArgs({
+    options: {
+      quick: { type: 'boolean', default: false },
+      out: { type: 'string', default: fromRoot('mobile/dist') },
+    },
+  });
+  const out = path.resolve(values.out);
+  const flags = values.quick ? ['--no-minify', '--max-workers', '2'] : [];
+  await expo(['export', '--platform', 'web', '--output-dir', out, ...flags], {
+    stdio: 'inherit',
+    // The web build talks to the server that serves it, and is readable by anyone.
+    env: { API_URL: undefined, SANDBOX_KEY: undefined },
+  });
+  if (!values.quick) await precompress(out);
+});
