@@ -5,4 +5,6 @@ const ROOT = path.resolve(__dirname, '../..');
 /** An absolute path for one given from the repository's root. */
 const fromRoot = (...parts) => path.join(ROOT, ...parts);
 
-module.exports = { ROOT, fromRoot };
+const SERVER_COMMAND = fromRoot('backend/bin/baby-gear.js');
+
+module.exports = { ROOT, SERVER_COMMAND, fromRoot };

@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const execa = require('execa');
-const { fromRoot } = require('./paths');
+const { SERVER_COMMAND } = require('./paths');
 
 const READY = /Ready at (http:\/\/\S+?)\/app/;
 const KEPT_OUTPUT = 100_000;
@@ -15,7 +15,7 @@ const KEPT_OUTPUT = 100_000;
 async function startServerProcess({
   demo = false,
   env,
-  command = [process.execPath, fromRoot('backend/bin/baby-gear.js')],
+  command = [process.execPath, SERVER_COMMAND],
 } = {}) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'baby-gear-data-'));
   const [program, ...args] = command;
