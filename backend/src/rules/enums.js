@@ -59,7 +59,81 @@ export const ItemStatus = {
   DELETED: 'deleted',
 };
 
-export const BlockReason = { OWNER: 'owner', ORDER: 'order' };
+export const BlockReason = {
+  OWNER: 'owner',
+  ORDER: 'order',
+  TRIAL: 'trial',
+  TURNAROUND: 'turnaround',
+};
+
+/** Why a range of days cannot be booked. */
+export const Obstacle = {
+  REVERSED: 'reversed',
+  TOO_LONG: 'too_long',
+  TOO_SHORT: 'too_short',
+  PAST: 'past',
+  NOTICE: 'notice',
+  TOO_FAR_AHEAD: 'too_far_ahead',
+  AWAY: 'away',
+  EXPIRY: 'expiry',
+  OVERDUE: 'overdue',
+  BOOKED: 'booked',
+  TURNAROUND: 'turnaround',
+  BLOCKED: 'blocked',
+  RESERVED: 'reserved',
+};
+
+export const OrderAction = {
+  ACCEPT: 'accept',
+  REJECT: 'reject',
+  CANCEL: 'cancel',
+  REPLACE_CARD: 'replace_card',
+  PROPOSE_CHANGE: 'propose_change',
+  APPROVE_CHANGE: 'approve_change',
+  DECLINE_CHANGE: 'decline_change',
+  WITHDRAW_CHANGE: 'withdraw_change',
+  END_EARLY: 'end_early',
+  HANDOVER: 'handover',
+  ADD_PHOTOS: 'add_photos',
+  RETURN: 'return',
+  REPORT_RETURN: 'report_return',
+  DISPUTE_RETURN: 'dispute_return',
+  WAIVE_OVERDUE: 'waive_overdue',
+  KEEP: 'keep',
+  PASS: 'pass',
+  DAMAGE: 'damage',
+  REPORT_LOST: 'report_lost',
+  WITHDRAW_CLAIM: 'withdraw_claim',
+  ANSWER_CLAIM: 'answer_claim',
+  REPORT_PROBLEM: 'report_problem',
+  WITHDRAW_PROBLEM: 'withdraw_problem',
+  REFUND: 'refund',
+  ASK_RELEASE: 'ask_release',
+  RATE: 'rate',
+};
+
+export const ProblemReason = {
+  NO_SHOW: 'no_show',
+  UNSAFE: 'unsafe',
+  WRONG_GEAR: 'wrong_gear',
+  OTHER: 'other',
+};
+
+/** What an order waits for next. */
+export const NextStep = {
+  PAYMENT: 'payment',
+  CARD: 'card',
+  ANSWER: 'answer',
+  CHANGE_ANSWER: 'change_answer',
+  HANDOVER: 'handover',
+  RETURN: 'return',
+  OVERDUE: 'overdue',
+  RETURN_CHECK: 'return_check',
+  INSPECTION: 'inspection',
+  CLAIM: 'claim',
+  PROBLEM: 'problem',
+  RATING: 'rating',
+};
 
 export const OrderStatus = {
   REQUESTED: 'requested',

@@ -1,0 +1,12 @@
+model Review {
+  id         String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq        BigInt   @default(autoincrement())
+  orderId    String   @unique @db.Uuid
+  customerId String?  @db.Uuid
+  storeId    String   @db.Uuid
+  stars      Int
+  comment    String   @default("")
+  createdAt  DateTime @db.Timestamptz
+
+  @@map("reviews")
+}

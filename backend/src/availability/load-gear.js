@@ -1,0 +1,37 @@
+import { sql } from '../common/database/sql';
+import { Limits } from '../rules/limits';
+import { invalid, notFound } from '../rules/problem';
+
+// Older blocks cannot reach today in any zone, even with their turnaround.
+const LOOK_BACK_DAYS = Limits.turnaroundDays + 2;
+
+/**
+ * Items of one store with their current blocks, as rules/availability takes them:
+ * `{store, items}` in the order asked for, whatever their status. One query.
+ */
+export async function loadGear(db, itemIds, now) {
+  const rows = await db.rows(sql`
+    SELECT i.id, i."storeId", i.status, i.title, i.photos[1] AS "photoUrl", i.category,
+      i.brand, i.model, i."pricePerDayCents", i."pricePerWeekCents", i."pricePerMonthCents",
+      i."minDays", i."turnaroundDays", i."depositCents", i.conditions, i."deliveryOffered",
+      i."deliveryFeeCents", i."salePriceCents", i."creditDays", i."newPriceCents",
+      i."expiresOn", i."dueBackOn",
+      (SELECT row_to_json(s) FROM (
+        SELECT id, "ownerId", name, status, currency, "timeZone", "noticeDays",
+          "handoverTime", "deliveryRadiusKm", "publicLat", "publicLng", away
+        FROM stores WHERE id = i."storeId") s) AS store,
+      (SELECT coalesce(json_agg(b ORDER BY b.start), '[]') FROM (
+        SELECT start, "end", reason, "orderId", provisional FROM blocked_ranges
+        WHERE "itemId" = i.id
+          AND "end" >= ${now}::timestamptz::date - ${LOOK_BACK_DAYS}::int) b) AS blocks
+    FROM unnest(${itemIds}::uuid[]) WITH ORDINALITY AS wanted (id, position)
+    JOIN items i USING (id)
+    ORDER BY position`);
+
+  if (rows.length < itemIds.length) throw notFound('item');
+  const [{ store }] = rows;
+  if (rows.some((item) => item.storeId !== store.id)) {
+    throw invalid({ itemIds: 'One order holds items of one store only.' });
+  }
+  return { store, items: rows };
+}

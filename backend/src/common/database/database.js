@@ -1,0 +1,66 @@
+import { PrismaClient } from '../../../generated/prisma';
+
+/** Runs statements made with the `sql` tag. */
+class Queryable {
+  constructor(connection) {
+    this.connection = connection;
+  }
+
+  async rows({ text, values }) {
+    return (await this.connection.query(text, values)).rows;
+  }
+
+  /** The first row, or undefined. */
+  async one(statement) {
+    return (await this.rows(statement))[0];
+  }
+
+  /** The number of rows changed. */
+  async run({ text, values }) {
+    return (await this.connection.query(text, values)).count;
+  }
+}
+
+class Transaction extends Queryable {
+  callbacks = [];
+
+  afterCommit(callback) {
+    this.callbacks.push(callback);
+  }
+}
+
+/**
+ * Plain reads and writes go through `prisma`; hot paths and transactions are SQL.
+ * Inside a transaction use only its `tx`: the embedded database has a single
+ * connection, so anything else would wait for ever.
+ */
+export class Database extends Queryable {
+  constructor(driver) {
+    super(driver);
+    this.prisma = new PrismaClient({ adapter: driver.prismaAdapter });
+  }
+
+  /** Outside a transaction, everything has been committed already. */
+  afterCommit(callback) {
+    callback();
+  }
+
+  async transaction(work) {
+    let tx;
+    const result = await this.connection.transaction((connection) => {
+      tx = new Transaction(connection);
+      return work(tx);
+    });
+    for (const callback of tx.callbacks) callback();
+    return result;
+  }
+
+  listen(channel, onMessage, onGap) {
+    return this.connection.listen(channel, onMessage, onGap);
+  }
+
+  async close() {
+    await this.prisma.$disconnect();
+    await this.connection.close();
+  }
+}

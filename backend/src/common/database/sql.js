@@ -1,0 +1,6 @@
+import sql, { empty, join, raw } from 'sql-template-tag';
+
+export { sql, empty, join, raw };
+
+/** Both drivers take JSON as text, while each would encode an array its own way. */
+export const json = (value) => sql`${JSON.stringify(value)}::jsonb`;

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { Database } from './database/database';
+import { isOutage } from './database/outage';
+import { sql } from './database/sql';
+
+const CHANNEL = 'events';
+const BATCH_MS = 10;
+const RETRY_MS = 500;
+
+/** Emitted after the link to other instances was down: re-read what you cache. */
+export const EVENTS_MISSED = 'events-missed';
+
+/**
+ * Tells every instance, this one included, that something was committed.
+ * Events travel in batches after the commit, because NOTIFY inside a
+ * transaction makes all commits queue. One event must stay under 8,000 bytes.
+ */
+@Injectable()
+@Dependencies(Database)
+export class EventBus {
+  #instanceId = randomUUID();
+  #emitter = new EventEmitter();
+  #logger = new Logger('EventBus');
+  #outbox = [];
+  #timer = null;
+  #stopped = false;
+
+  constructor(db) {
+    this.db = db;
+  }
+
+  onModuleInit() {
+    return this.db.listen(
+      CHANNEL,
+      (text) => {
+        const [origin, topic, payload] = JSON.parse(text);
+        if (origin !== this.#instanceId) this.#emitter.emit(topic, payload);
+      },
+      () => this.#emitter.emit(EVENTS_MISSED),
+    );
+  }
+
+  on(topic, listener) {
+    this.#emitter.on(topic, async (payload) => {
+      try {
+        await listener(payload);
+      } catch (error) {
+        this.#logger.error(error);
+      }
+    });
+  }
+
+  /** `db` is the transaction that the event waits for, or the database itself. */
+  publish(db, topic, payload) {
+    db.afterCommit(() => {
+      this.#emitter.emit(topic, payload);
+      this.#outbox.push(JSON.stringify([this.#instanceId, topic, payload]));
+      this.#sendSoon(BATCH_MS);
+    });
+  }
+
+  #sendSoon(delay) {
+    if (this.#stopped || this.#outbox.length === 0) return;
+    this.#timer ??= setTimeout(async () => {
+      const sent = await this.#send();
+      this.#timer = null;
+      this.#sendSoon(sent ? BATCH_MS : RETRY_MS);
+    }, delay);
+  }
+
+  async #send() {
+    const batch = this.#outbox.splice(0);
+    try {
+      await this.db.run(sql`
+        SELECT pg_notify(${CHANNEL}, event) FROM unnest(${batch}::text[]) event`);
+      return true;
+    } catch (error) {
+      if (isOutage(error)) this.#outbox = batch.concat(this.#outbox);
+      else this.#logger.error(error);
+      return false;
+    }
+  }
+
+  async onApplicationShutdown() {
+    this.#stopped = true;
+    clearTimeout(this.#timer);
+    await this.#send();
+  }
+}

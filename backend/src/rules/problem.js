@@ -1,0 +1,24 @@
+/** A refusal that the caller can act on. It is sent as RFC 9457 problem JSON. */
+export class Problem extends Error {
+  constructor(status, code, detail, extra = {}) {
+    super(detail);
+    this.status = status;
+    this.code = code;
+    this.extra = extra;
+  }
+}
+
+/** `errors` maps each bad field to the sentence shown under it. */
+export const invalid = (errors, code = 'invalid_input', extra = {}) =>
+  new Problem(400, code, Object.values(errors).join(' '), { errors, ...extra });
+
+export const forbidden = (detail, code = 'forbidden') =>
+  new Problem(403, code, detail);
+
+export const notFound = (thing) =>
+  new Problem(404, 'not_found', `This ${thing} does not exist.`);
+
+export const conflict = (code, detail, extra) =>
+  new Problem(409, code, detail, extra);
+
+export const unavailable = (code, detail) => new Problem(503, code, detail);
