@@ -14,6 +14,16 @@ const BUILDS = [
     output: 'backend/generated/prisma',
   },
   {
+    title: 'Packing the city list',
+    script: 'build:places',
+    inputs: [
+      'package-lock.json',
+      'scripts/build-places.js',
+      'backend/src/places/name-key.js',
+    ],
+    output: 'backend/generated/places',
+  },
+  {
     title: 'Building the web app',
     script: 'build:web',
     inputs: [

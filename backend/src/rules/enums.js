@@ -173,3 +173,9 @@ export const LinkType = {
 };
 
 export const ServerMode = { SANDBOX: 'sandbox', LIVE: 'live' };
+
+export const SearchSort = {
+  DISTANCE: 'distance',
+  PRICE: 'price',
+  RATING: 'rating',
+};

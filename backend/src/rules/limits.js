@@ -14,6 +14,11 @@ export const Limits = {
   noticeDays: 14,
   minRadiusKm: 1,
   maxRadiusKm: 50,
+  defaultRadiusKm: 10,
+  searchTextLength: 100,
+  searchCategories: 6,
+  mapPins: 200,
+  mapLabelRadiusKm: 500,
 
   itemTitleLength: 80,
   itemTextLength: 1000,
