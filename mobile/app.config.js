@@ -17,8 +17,7 @@ module.exports = {
   name: 'Baby Gear',
   slug: 'baby-gear',
   version,
-  // Google sends a phone's sign-in back to the application ID as a scheme.
-  scheme: ['babygear', APP_ID],
+  scheme: 'babygear',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE.dark,
@@ -29,6 +28,8 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    // Google returns a sign-in to the application ID, which iOS registers by itself.
+    scheme: APP_ID,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
