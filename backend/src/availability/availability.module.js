@@ -1,4 +1,9 @@
 import { Module } from '@nestjs/common';
+import { AvailabilityController } from './availability.controller';
+import { AvailabilityService } from './availability.service';
 
-@Module({})
+@Module({
+  controllers: [AvailabilityController],
+  providers: [AvailabilityService],
+})
 export class AvailabilityModule {}

@@ -74,6 +74,7 @@ export const Obstacle = {
   PAST: 'past',
   NOTICE: 'notice',
   TOO_FAR_AHEAD: 'too_far_ahead',
+  TOO_LATE: 'too_late',
   AWAY: 'away',
   EXPIRY: 'expiry',
   OVERDUE: 'overdue',
@@ -81,6 +82,15 @@ export const Obstacle = {
   TURNAROUND: 'turnaround',
   BLOCKED: 'blocked',
   RESERVED: 'reserved',
+};
+
+/** What fills an item's days in its provider's schedule. */
+export const SpanKind = {
+  BOOKED: Obstacle.BOOKED,
+  TURNAROUND: Obstacle.TURNAROUND,
+  BLOCKED: Obstacle.BLOCKED,
+  RESERVED: Obstacle.RESERVED,
+  REQUESTED: 'requested',
 };
 
 export const OrderAction = {

@@ -1,0 +1,205 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { haptics } from '../../services/haptics';
+import { makeStyles, useTheme } from '../../theme';
+import { countDays, formatDay, shiftDay } from '../../utils/days';
+import { plural } from '../../utils/text';
+import { Button, Chip, Panel, Stack, Text } from '../ui';
+import { Legend } from './Legend';
+import { anchorOf, markDay, tapEnds } from './markDay';
+import { MonthGrid } from './MonthGrid';
+import { monthOf } from './months';
+import { explainObstacle } from './obstacleText';
+import {
+  nearestFreeRanges,
+  rangeObstacle,
+  rangeOfLength,
+  startObstacle,
+} from './rangeRules';
+import { Refusal } from './Refusal';
+
+const SHORTCUTS = [
+  { label: '1 week', days: 7 },
+  { label: '2 weeks', days: 14 },
+  { label: '1 month', days: 30 },
+];
+
+function prompt(value, { minDays }) {
+  if (!value)
+    return minDays > 1
+      ? `Tap the first day · at least ${minDays} days`
+      : 'Tap the first day';
+  if (!value.end)
+    return `From ${formatDay(value.start)} · now tap the last day`;
+  return `${formatDay(value.start)} – ${formatDay(value.end)} · ${plural(countDays(value.start, value.end), 'day')}`;
+}
+
+/**
+ * Picks one range. `value` is null, `{start, end: null}` after the first tap, or whole.
+ * `highlights` are `{start, end, tone, label}`: shown, but no obstacle.
+ */
+export function RangeCalendar({
+  availability: calendar,
+  value,
+  onChange,
+  highlights = [],
+  shortcuts = true,
+  takenLabel = 'Taken',
+}) {
+  const styles = useStyles();
+  const { colors, tones } = useTheme();
+  const firstMonth = monthOf(
+    calendar.ownStart && calendar.ownStart < calendar.today
+      ? calendar.ownStart
+      : calendar.today,
+  );
+  const [month, setMonth] = useState(() => {
+    const opening = calendar.startFixed
+      ? value.end
+      : (value?.start ?? calendar.firstStart);
+    return monthOf(opening < calendar.today ? calendar.today : opening);
+  });
+  // The last choice that could not be followed: a range, or a first day with no end.
+  const [refused, setRefused] = useState(null);
+
+  // The given dates are checked too: they may come from a search, or have been taken since.
+  const { start, end } = refused ?? value ?? {};
+  const refusal = useMemo(() => {
+    const obstacle =
+      start &&
+      (end
+        ? rangeObstacle(calendar, { start, end })
+        : startObstacle(calendar, start));
+    if (!obstacle) return null;
+    return {
+      message: explainObstacle(obstacle, calendar),
+      alternatives: calendar.startFixed
+        ? []
+        : nearestFreeRanges(calendar, { start, end: end ?? start }),
+    };
+  }, [calendar, start, end]);
+
+  function change(range) {
+    setRefused(null);
+    onChange(range);
+  }
+
+  function attempt(range) {
+    if (
+      range.end
+        ? rangeObstacle(calendar, range)
+        : startObstacle(calendar, range.start)
+    ) {
+      haptics.failure();
+      setRefused(range);
+      return;
+    }
+    haptics.tap();
+    change(range);
+  }
+
+  function jumpTo(range) {
+    setMonth(monthOf(calendar.startFixed ? range.end : range.start));
+    attempt(range);
+  }
+
+  function pressDay(day) {
+    const anchor = anchorOf(calendar, value);
+    attempt(
+      tapEnds(calendar, anchor, day)
+        ? { start: anchor, end: day }
+        : { start: day, end: null },
+    );
+  }
+
+  function pressShortcut(days) {
+    if (value) return jumpTo(rangeOfLength(value.start, days));
+    const shown = `${month}-01`;
+    const wish = rangeOfLength(
+      shown > calendar.firstStart ? shown : calendar.firstStart,
+      days,
+    );
+    return jumpTo(nearestFreeRanges(calendar, wish).pop() ?? wish);
+  }
+
+  const legend = [
+    { label: 'Selected', swatch: { backgroundColor: colors.fill } },
+    calendar.taken.length > 0 && { label: takenLabel, struck: true },
+    ...new Map(
+      highlights.map(({ label, tone }) => [
+        label,
+        {
+          label,
+          swatch: {
+            backgroundColor: tones[tone].wash,
+            borderWidth: 1,
+            borderColor: tones[tone].text,
+          },
+        },
+      ]),
+    ).values(),
+  ];
+
+  return (
+    <Stack gap={2}>
+      {shortcuts && (
+        <Stack row wrap gap={0} style={styles.shortcuts}>
+          {SHORTCUTS.filter(({ days }) => days >= calendar.minDays).map(
+            ({ label, days }) => (
+              <Chip
+                key={label}
+                label={label}
+                selected={
+                  Boolean(value?.end) &&
+                  countDays(value.start, value.end) === days
+                }
+                onPress={() => pressShortcut(days)}
+              />
+            ),
+          )}
+        </Stack>
+      )}
+      <Panel flush>
+        <View style={styles.month}>
+          <MonthGrid
+            month={month}
+            firstMonth={firstMonth}
+            lastMonth={monthOf(shiftDay(calendar.lastStart, calendar.maxDays))}
+            onMonthChange={setMonth}
+            markOf={(day) => markDay(day, { calendar, value, highlights })}
+            onDayPress={pressDay}
+          />
+          <Legend entries={legend.filter(Boolean)} style={styles.legend} />
+        </View>
+        <Stack row style={styles.status}>
+          <Text
+            variant="label"
+            color={value?.end ? 'text' : 'accent'}
+            aria-live="polite"
+            style={styles.prompt}
+          >
+            {prompt(value, calendar)}
+          </Text>
+          {value && !calendar.startFixed && (
+            <Button
+              variant="quiet"
+              compact
+              label="Clear"
+              aria-label="Clear dates"
+              onPress={() => change(null)}
+            />
+          )}
+        </Stack>
+      </Panel>
+      {refusal && <Refusal {...refusal} onChoose={jumpTo} />}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  shortcuts: { columnGap: space(2) },
+  month: { padding: space(1) },
+  legend: { padding: space(3), paddingTop: space(2) },
+  status: { minHeight: 48, paddingLeft: space(4), paddingRight: space(2) },
+  prompt: { flex: 1, paddingVertical: space(2) },
+}));

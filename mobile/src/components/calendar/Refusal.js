@@ -1,0 +1,28 @@
+import { formatRange } from '../../utils/days';
+import { Chip, Notice, Stack, Text } from '../ui';
+
+/** Why some days cannot be had, with the nearest ones that can. */
+export function Refusal({ title, message, alternatives, onChoose }) {
+  return (
+    <Stack gap={1}>
+      <Notice tone="bad" title={title}>
+        {message}
+      </Notice>
+      {alternatives.length > 0 && (
+        <Stack row wrap gap={0} style={{ columnGap: 8 }}>
+          <Text variant="caption" color="quiet">
+            Free instead
+          </Text>
+          {alternatives.map((range) => (
+            <Chip
+              key={range.start}
+              icon="calendar-outline"
+              label={formatRange(range.start, range.end)}
+              onPress={() => onChoose(range)}
+            />
+          ))}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
