@@ -1,0 +1,59 @@
+import { createContext, useContext } from 'react';
+import { makeStyles } from '../../theme';
+import { IconButton, Stack, Text } from '../ui';
+import { useGoBack } from './useGoBack';
+
+/** True on screens that slide up: they are closed, not left. */
+export const SlidesUpContext = createContext(false);
+
+export function ScreenHeader({ title, subtitle, large, actions, onBack }) {
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const slidesUp = useContext(SlidesUpContext);
+  return (
+    <Stack
+      row
+      gap={large ? 2 : 3}
+      style={[styles.header, large && styles.large]}
+    >
+      {!large && (
+        <IconButton
+          variant="outlined"
+          icon={slidesUp ? 'close' : 'chevron-back'}
+          label={slidesUp ? 'Close' : 'Back'}
+          onPress={onBack ?? goBack}
+        />
+      )}
+      <Stack grow gap={0}>
+        {Boolean(title) && (
+          <Text
+            variant={large ? 'title' : 'header'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text
+            variant={large ? 'body' : 'caption'}
+            color="quiet"
+            numberOfLines={2}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {actions}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ gutter, space }) => ({
+  header: {
+    minHeight: 64,
+    paddingHorizontal: gutter,
+    paddingVertical: space(2),
+  },
+  large: { minHeight: 72, paddingTop: space(4) },
+}));

@@ -1,0 +1,8 @@
+import { usePhotoRequest } from '../../services/photos';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+
+/** Answers `pickPhotos`. */
+export function PhotoRequests() {
+  const request = usePhotoRequest((state) => state.request);
+  return request && <PhotoSourceSheet {...request} />;
+}

@@ -1,0 +1,45 @@
+import { useMe, useUpdateMe } from '../../api/me';
+import { uploadPhoto } from '../../api/media';
+import { Form, TextField, useAppForm } from '../form';
+import { AvatarField } from './AvatarField';
+
+/** The profile's form and its save action, for onboarding and for later edits. */
+export function useProfileForm({ onSaved } = {}) {
+  const { displayName, home, photoUrl } = useMe().data;
+  const update = useUpdateMe();
+  const form = useAppForm({
+    rules: 'UpdateMeDto',
+    draftKey: 'profile',
+    defaultValues: { displayName, home, photoUrl },
+  });
+
+  const save = form.submit(async (values) => {
+    const isNewPhoto = values.photoUrl && values.photoUrl !== photoUrl;
+    await update.mutateAsync({
+      displayName: values.displayName,
+      home: values.home,
+      ...(values.photoUrl !== photoUrl && {
+        photoUrl: isNewPhoto ? await uploadPhoto(values.photoUrl) : null,
+      }),
+    });
+    onSaved?.();
+  });
+
+  return { form, save };
+}
+
+export function ProfileForm({ form }) {
+  return (
+    <Form form={form}>
+      <AvatarField name="photoUrl" />
+      <TextField
+        name="displayName"
+        label="Your name"
+        hint="Other parents see this name."
+        rules={{ required: 'Enter your name.' }}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+    </Form>
+  );
+}

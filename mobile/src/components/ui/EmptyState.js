@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function EmptyState({ icon, title, message, action, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, style]}>
+      <View style={styles.circle}>
+        <Icon name={icon} size={44} color="accent" />
+      </View>
+      <Text variant="section" align="center">
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="quiet" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {action && <Button style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }) {
+  const isGone = error?.status === 404 || error?.status === 403;
+  return (
+    <EmptyState
+      icon={isGone ? 'search-outline' : 'alert-circle-outline'}
+      title={isGone ? 'This is not available' : 'That did not load'}
+      message={error?.message}
+      action={onRetry && { label: 'Try again', onPress: () => onRetry() }}
+    />
+  );
+}
+
+export function OfflineState() {
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Not saved on this device"
+      message="This will load as soon as you are back online."
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  box: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space(2),
+    paddingVertical: space(10),
+    paddingHorizontal: space(4),
+  },
+  circle: {
+    width: 100,
+    height: 100,
+    borderRadius: 50,
+    marginBottom: space(3),
+    backgroundColor: colors.wash,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  message: { maxWidth: 300 },
+  action: { marginTop: space(4), paddingHorizontal: space(7) },
+}));

@@ -1,0 +1,6 @@
+import { Overlays } from './Overlays';
+import { SheetFrame } from './SheetFrame';
+
+export function Sheet({ visible, ...props }) {
+  return visible ? <SheetFrame above={<Overlays />} {...props} /> : null;
+}

@@ -1,0 +1,3 @@
+// Written by `npm run api:generate` from the backend. Do not edit.
+
+export const requestRules = {};

@@ -1,0 +1,20 @@
+import { makeStyles } from '../../theme';
+
+export const useStyles = makeStyles(({ colors, radius, space }) => ({
+  name: { marginTop: space(2) },
+  figure: { fontVariant: ['tabular-nums'] },
+  figureDivider: {
+    width: 1,
+    alignSelf: 'stretch',
+    backgroundColor: colors.outline,
+  },
+  inset: { paddingHorizontal: space(4), paddingVertical: space(3) },
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.waiting,
+  },
+  readyDot: { backgroundColor: colors.good },
+  clockStep: { flexBasis: '45%', flexGrow: 1 },
+}));

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Divider,
+  Icon,
+  IconButton,
+  Notice,
+  Panel,
+  Sheet,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import { formatMoneyShort } from '../../../utils/money';
+import { plural } from '../../../utils/text';
+import { useStyles } from '../ProfileScreen.styles';
+
+const formatSavings = (savings) =>
+  savings
+    .map(({ cents, currency }) => formatMoneyShort(cents, currency))
+    .join(' + ');
+
+function Figure({ value, label }) {
+  const styles = useStyles();
+  return (
+    <Stack grow gap={0} accessible>
+      <Text
+        variant="detail"
+        plain
+        color="accent"
+        align="center"
+        style={styles.figure}
+      >
+        {value}
+      </Text>
+      <Text variant="caption" color="quiet" align="center">
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+function describeCity({ name, completedRentals, savings }) {
+  if (completedRentals === 0)
+    return `No completed rentals in ${name} yet. Yours could be the first.`;
+  const saved =
+    savings.length > 0 ? ` and saved ${formatSavings(savings)}` : '';
+  return `Families in ${name} completed ${plural(completedRentals, 'rental')}${saved}.`;
+}
+
+function Figures({ family, city }) {
+  const styles = useStyles();
+  const [isExplaining, setExplaining] = useState(false);
+  return (
+    <Panel>
+      <Stack row>
+        <Figure
+          value={family.completedRentals}
+          label={
+            family.completedRentals === 1
+              ? 'completed rental'
+              : 'completed rentals'
+          }
+        />
+        <View style={styles.figureDivider} />
+        <Figure
+          value={formatSavings(family.savings) || '0'}
+          label="saved against new"
+        />
+      </Stack>
+      <Divider />
+      <Stack row gap={2}>
+        <Icon name="leaf-outline" color="good" />
+        <Stack grow>
+          <Text variant="caption" color="quiet">
+            {describeCity(city)}
+          </Text>
+        </Stack>
+        <IconButton
+          icon="information-circle-outline"
+          color="quiet"
+          label="How these are counted"
+          onPress={() => setExplaining(true)}
+        />
+      </Stack>
+      <Sheet
+        visible={isExplaining}
+        title="How these are counted"
+        onClose={() => setExplaining(false)}
+      >
+        <Text color="quiet">A rental counts once its order is completed.</Text>
+        <Text color="quiet">
+          A saving is the price of an item when new, as stated by its provider,
+          less what was paid for it. Items without a stated price add nothing,
+          and currencies are never mixed.
+        </Text>
+      </Sheet>
+    </Panel>
+  );
+}
+
+export function CommunityFigures({ query }) {
+  // Without figures the rest of the profile matters more than a page-high notice.
+  if (!query.data && (query.isError || query.isPaused)) {
+    return (
+      <Notice
+        tone="neutral"
+        action={{
+          label: 'Try again',
+          needsNetwork: true,
+          onPress: query.refetch,
+        }}
+      >
+        Your community figures did not load.
+      </Notice>
+    );
+  }
+  return query.data ? <Figures {...query.data} /> : <Skeleton height={152} />;
+}

@@ -1,0 +1,3 @@
+const silent = () => {};
+
+export const haptics = { tap: silent, success: silent, failure: silent };
