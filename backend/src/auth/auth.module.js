@@ -1,4 +1,43 @@
+import { createSecretKey, randomBytes } from 'node:crypto';
 import { Module } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { APP_GUARD } from '@nestjs/core';
+import { JwtModule } from '@nestjs/jwt';
+import { Database } from '../common/database/database';
+import { rememberFirst } from '../common/database/stored-values';
+import { AuthController } from './auth.controller';
+import { GoogleTokens } from './google-tokens';
+import { SessionGuard } from './session.guard';
+import { SessionsService } from './sessions.service';
 
-@Module({})
+async function jwtOptions(config, db) {
+  // Live mode refuses to start without a secret, so only a sandbox makes its own.
+  const secret =
+    config.get('sessionSecret') ||
+    (await rememberFirst(
+      db,
+      'session-secret',
+      randomBytes(32).toString('hex'),
+    ));
+  return {
+    secret: createSecretKey(secret, 'utf8'),
+    verifyOptions: { algorithms: ['HS256'] },
+  };
+}
+
+@Module({
+  imports: [
+    JwtModule.registerAsync({
+      inject: [ConfigService, Database],
+      useFactory: jwtOptions,
+    }),
+  ],
+  controllers: [AuthController],
+  providers: [
+    GoogleTokens,
+    SessionsService,
+    { provide: APP_GUARD, useClass: SessionGuard },
+  ],
+  exports: [GoogleTokens, SessionsService],
+})
 export class AuthModule {}

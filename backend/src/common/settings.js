@@ -9,6 +9,14 @@ const GOOGLE_CLIENTS = [
   'GOOGLE_IOS_CLIENT_ID',
   'GOOGLE_ANDROID_CLIENT_ID',
 ];
+const URL_SETTINGS = [
+  'PUBLIC_URL',
+  'DATABASE_URL',
+  'GOOGLE_ISSUER',
+  'SANDBOX_ORIGIN',
+  'S3_ENDPOINT',
+];
+const S3_SETTINGS = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 
 /** Reads every setting from the environment, naming all faults at once. */
 export function readSettings(env) {
@@ -42,6 +50,15 @@ export function readSettings(env) {
     gatewayTimeoutMs: Number(env.GATEWAY_TIMEOUT_MS || 8000),
     demo: sandbox && env.DEMO !== 'off',
     rateLimits: !sandbox || env.RATE_LIMITS !== 'off',
+    sandboxKey: env.SANDBOX_KEY,
+    sandboxOrigin: env.SANDBOX_ORIGIN && new URL(env.SANDBOX_ORIGIN).origin,
+    s3: {
+      bucket: env.S3_BUCKET,
+      endpoint: env.S3_ENDPOINT,
+      region: env.S3_REGION || 'us-east-1',
+      accessKeyId: env.S3_ACCESS_KEY_ID,
+      secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+    },
     google: {
       issuer: env.GOOGLE_ISSUER || 'https://accounts.google.com',
       webClientId: env.GOOGLE_WEB_CLIENT_ID,
@@ -60,8 +77,13 @@ function* generalFaults(env, mode) {
       yield `${name} must be a whole number, not "${env[name]}".`;
     }
   }
-  for (const name of ['PUBLIC_URL', 'DATABASE_URL', 'GOOGLE_ISSUER']) {
+  for (const name of URL_SETTINGS) {
     if (env[name] && !URL.canParse(env[name])) yield `${name} is not a URL.`;
+  }
+  if (env.S3_ENDPOINT || S3_SETTINGS.some((name) => env[name])) {
+    for (const name of S3_SETTINGS) {
+      if (!env[name]) yield `${name} is missing.`;
+    }
   }
 }
 

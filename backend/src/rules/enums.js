@@ -51,6 +51,12 @@ export const StoreStatus = {
   DELETED: 'deleted',
 };
 
+export const PayoutStatus = {
+  NOT_STARTED: 'not_started',
+  PENDING: 'pending',
+  READY: 'ready',
+};
+
 export const ItemStatus = {
   DRAFT: 'draft',
   ACTIVE: 'active',
@@ -189,3 +195,47 @@ export const SearchSort = {
   PRICE: 'price',
   RATING: 'rating',
 };
+
+/** Where a trial's candidate stands, as its order tells it. */
+export const CandidateStage = {
+  REQUESTED: 'requested',
+  UPCOMING: 'upcoming',
+  TRYING: 'trying',
+  RETURNED: 'returned',
+  KEPT: 'kept',
+  FELL_THROUGH: 'fell_through',
+};
+
+export const CandidateAction = {
+  JOURNAL: 'journal',
+  KEEP: 'keep',
+  EXTEND: 'extend',
+  TURN_DOWN: 'turn_down',
+  RENT_OR_BUY: 'rent_or_buy',
+  SHARE_VERDICT: 'share_verdict',
+};
+
+export const TrialDecision = {
+  KEEP: 'keep',
+  TRY_ANOTHER: 'try_another',
+  BUY_NEW: 'buy_new',
+  NOT_FOR_US: 'not_for_us',
+};
+
+export const TrialStep = {
+  DECIDE: 'decide',
+  SCORE: 'score',
+  RETURN: 'return',
+  PICK_UP: 'pick_up',
+  WAIT: 'wait',
+  WEIGH_UP: 'weigh_up',
+  FIND: 'find',
+};
+
+export const CostOption = { RENT: 'rent', KEEP: 'keep', BUY_NEW: 'buy_new' };
+
+export const Visibility = { PUBLIC: 'public', PRIVATE: 'private' };
+
+export const PhotoSize = { FULL: 'full', THUMB: 'thumb' };
+
+export const PushPlatform = { IOS: 'ios', ANDROID: 'android', WEB: 'web' };

@@ -12,6 +12,11 @@ export class Problem extends Error {
 export const invalid = (errors, code = 'invalid_input', extra = {}) =>
   new Problem(400, code, Object.values(errors).join(' '), { errors, ...extra });
 
+export const unauthorised = (
+  detail = 'Sign in to continue.',
+  code = 'unauthorised',
+) => new Problem(401, code, detail);
+
 export const forbidden = (detail, code = 'forbidden') =>
   new Problem(403, code, detail);
 
@@ -22,3 +27,11 @@ export const conflict = (code, detail, extra) =>
   new Problem(409, code, detail, extra);
 
 export const unavailable = (code, detail) => new Problem(503, code, detail);
+
+export const tooMany = (retryAfterSeconds) =>
+  new Problem(
+    429,
+    'too_many_requests',
+    `That was a lot at once. Try again in ${retryAfterSeconds} seconds.`,
+    { retryAfterSeconds },
+  );

@@ -1,0 +1,9 @@
+model Media {
+  id         String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  ownerId    String   @db.Uuid
+  visibility String
+  viewerIds  String[] @default([]) @db.Uuid
+  createdAt  DateTime @db.Timestamptz
+
+  @@map("media")
+}

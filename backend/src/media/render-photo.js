@@ -1,0 +1,61 @@
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { PhotoSize } from '../rules/enums';
+import { Limits } from '../rules/limits';
+import { invalid, unavailable } from '../rules/problem';
+
+const FULL_EDGE = 1600;
+const THUMB_EDGE = 480;
+const MAX_WAITING = 100;
+const HUGE_PIXELS = 16_000_000;
+
+// Some formats decode whole in memory, so huge photos go through one at a time.
+const ordinaryLane = pLimit(2);
+const hugeLane = pLimit(1);
+
+// Each photo is read once: a cache or more threads would only hold memory.
+sharp.cache(false);
+sharp.concurrency(1);
+
+function throwUnreadable() {
+  throw invalid(
+    { file: 'This photo is damaged or was cut short. Choose it again.' },
+    'photo_unreadable',
+  );
+}
+
+const shrink = (image, edge, quality) =>
+  image
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality })
+    .toBuffer();
+
+/** An upright sRGB JPEG without metadata for each `PhotoSize`, from a path or a Buffer. */
+export async function renderPhoto(source) {
+  // Phones write JPEGs with harmless faults, which the default would refuse.
+  const image = sharp(source, { failOn: 'error', limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(throwUnreadable);
+  const pixels = width * height;
+  if (pixels > Limits.photoPixels) {
+    throw invalid(
+      {
+        file: `Use a photo of at most ${Limits.photoPixels / 1e6} megapixels.`,
+      },
+      'photo_too_large',
+    );
+  }
+
+  const lane = pixels > HUGE_PIXELS ? hugeLane : ordinaryLane;
+  if (lane.pendingCount >= MAX_WAITING) {
+    throw unavailable(
+      'photos_busy',
+      'Many photos are arriving just now. Try again in a moment.',
+    );
+  }
+  return lane(async () => {
+    const upright = image.autoOrient().flatten({ background: 'white' });
+    const full = await shrink(upright, FULL_EDGE, 82).catch(throwUnreadable);
+    const thumb = await shrink(sharp(full), THUMB_EDGE, 75);
+    return { [PhotoSize.FULL]: full, [PhotoSize.THUMB]: thumb };
+  });
+}
