@@ -4,9 +4,12 @@ model Item {
   title              String
   description        String    @default("")
   photos             String[]
+  pendingPhotos      Int       @default(0)
   category           String
   brand              String?
   model              String?
+  brandKey           String?
+  modelKey           String?
   conditionGrade     String?
   weightLimitKg      Float?
   ageBand            String

@@ -26,3 +26,4 @@ CREATE TABLE stores (
   "ratingCount" integer NOT NULL DEFAULT 0,
   "createdAt" timestamptz NOT NULL
 );
+CREATE INDEX stores_of_payout_account ON stores ("payoutAccountId");

@@ -4,9 +4,14 @@ CREATE TABLE items (
   title text NOT NULL,
   description text NOT NULL DEFAULT '',
   photos text[] NOT NULL,
+  -- Photos that were chosen but have not been uploaded yet.
+  "pendingPhotos" integer NOT NULL DEFAULT 0,
   category text NOT NULL,
   brand text,
   model text,
+  -- Brand and model without case, accents, spaces or punctuation.
+  "brandKey" text COLLATE "C",
+  "modelKey" text COLLATE "C",
   "conditionGrade" text,
   "weightLimitKg" double precision,
   "ageBand" text NOT NULL,
@@ -35,3 +40,4 @@ CREATE TABLE items (
   "createdAt" timestamptz NOT NULL
 );
 CREATE INDEX items_of_store ON items ("storeId", "createdAt", id);
+CREATE INDEX items_of_model ON items ("brandKey", "modelKey") WHERE "brandKey" IS NOT NULL;

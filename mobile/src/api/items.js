@@ -1,0 +1,86 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { usePagedQuery } from './paging';
+import { queryClient } from './queryClient';
+import { postOnce, useWrite } from './writes';
+
+const invalidates = [
+  ['items'],
+  ['search'],
+  ['availability'],
+  ['schedule'],
+  ['quote'],
+];
+
+const itemKey = (itemId) => ['items', itemId];
+
+export function useItem(itemId) {
+  return useQuery({
+    queryKey: itemKey(itemId),
+    queryFn: ({ signal }) => api.get(`/items/${itemId}`, undefined, { signal }),
+    enabled: Boolean(itemId),
+  });
+}
+
+/** With `start` and `end`, each item also has `free` and `price`. */
+export function useStoreItems(storeId, params = {}) {
+  return usePagedQuery({
+    queryKey: ['items', 'of-store', storeId, params],
+    path: `/stores/${storeId}/items`,
+    params,
+    enabled: Boolean(storeId),
+  });
+}
+
+export function useMyItems({ sold }) {
+  return usePagedQuery({
+    queryKey: ['items', 'mine', { sold }],
+    path: '/me/items',
+    params: { sold },
+  });
+}
+
+/** Creates the item, or with an `id` changes only the given fields. */
+export const useSaveItem = () =>
+  useWrite({
+    mutationFn: ({ id, ...fields }) =>
+      id ? api.patch(`/items/${id}`, fields) : postOnce('/items', fields),
+    // The editor opens on the cached item, so that must not lag behind a save.
+    onSuccess: (item) =>
+      queryClient.setQueryData(
+        itemKey(item.id),
+        (cached) => cached && { ...cached, ...item },
+      ),
+    invalidates,
+  });
+
+export const useDeleteItem = () =>
+  useWrite({
+    mutationFn: (itemId) => api.delete(`/items/${itemId}`),
+    invalidates,
+  });
+
+const whileTyping = {
+  placeholderData: keepPreviousData,
+  meta: { persist: false },
+};
+
+/** Brands that start with `q`, or with `brand` its models. */
+export function useNameSuggestions({ q, brand }, enabled) {
+  return useQuery({
+    ...whileTyping,
+    queryKey: ['brands', { q, brand }],
+    queryFn: ({ signal }) => api.get('/brands', { q, brand }, { signal }),
+    select: ({ results }) => results.map((entry) => entry.model ?? entry.brand),
+    enabled,
+  });
+}
+
+export function useSalePreview(terms) {
+  return useQuery({
+    ...whileTyping,
+    queryKey: ['sale-preview', terms],
+    queryFn: ({ signal }) => api.get('/items/sale-preview', terms, { signal }),
+    enabled: terms.pricePerDayCents > 0 && terms.salePriceCents > 0,
+  });
+}
