@@ -7,10 +7,9 @@ model Session {
 }
 
 model RateCount {
-  key    String
+  key    String   @id
   endsAt DateTime @db.Timestamptz
   hits   Int
 
-  @@id([key, endsAt])
   @@map("rate_counts")
 }

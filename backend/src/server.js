@@ -23,6 +23,8 @@ const securityHeaders = (settings) =>
     },
     // The sign-in window reports back to the page that opened it.
     crossOriginOpenerPolicy: false,
+    // With no referrer at all, a form posted to its own site says `Origin: null`.
+    referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: !settings.sandbox,
   });
 
@@ -41,6 +43,12 @@ async function createApp(settings, database) {
   app.useWebSocketAdapter(new WsAdapter(app));
   if (logRequests) app.use(logRequests);
   app.use(securityHeaders(settings));
+  if (settings.sandbox) {
+    (await import('./sandbox/guard/shield-sandbox')).shieldSandbox(
+      app,
+      settings,
+    );
+  }
   app.use('/app', webApp(settings.webRoot));
   app.use((_, response, next) => {
     response.setHeader('Cache-Control', 'no-store');

@@ -8,10 +8,9 @@ CREATE INDEX sessions_of_user ON sessions ("userId");
 
 -- Requests counted by all instances together. Losing them in a crash is harmless.
 CREATE UNLOGGED TABLE rate_counts (
-  key text NOT NULL,
+  key text PRIMARY KEY,
   "endsAt" timestamptz NOT NULL,
-  hits integer NOT NULL,
-  PRIMARY KEY (key, "endsAt")
+  hits integer NOT NULL
 );
 
 CREATE TABLE media (

@@ -7,6 +7,10 @@ import { Database } from '../common/database/database';
 import { rememberFirst } from '../common/database/stored-values';
 import { AuthController } from './auth.controller';
 import { GoogleTokens } from './google-tokens';
+import {
+  RateLimitGuard,
+  throttlerProviders,
+} from './rate-limits/rate-limit.guard';
 import { SessionGuard } from './session.guard';
 import { SessionsService } from './sessions.service';
 
@@ -36,7 +40,10 @@ async function jwtOptions(config, db) {
   providers: [
     GoogleTokens,
     SessionsService,
+    ...throttlerProviders,
+    // In this order: requests are counted by the user that the session names.
     { provide: APP_GUARD, useClass: SessionGuard },
+    { provide: APP_GUARD, useClass: RateLimitGuard },
   ],
   exports: [GoogleTokens, SessionsService],
 })

@@ -8,6 +8,8 @@ import { sql } from './database/sql';
 const CHANNEL = 'events';
 const BATCH_MS = 10;
 const RETRY_MS = 500;
+// NOTIFY carries 8,000 bytes, and a character takes up to four.
+const PIECES = /.{1,1900}/gsu;
 
 /** Emitted after the link to other instances was down: re-read what you cache. */
 export const EVENTS_MISSED = 'events-missed';
@@ -15,7 +17,7 @@ export const EVENTS_MISSED = 'events-missed';
 /**
  * Tells every instance, this one included, that something was committed.
  * Events travel in batches after the commit, because NOTIFY inside a
- * transaction makes all commits queue. One event must stay under 8,000 bytes.
+ * transaction makes all commits queue.
  */
 @Injectable()
 @Dependencies(Database)
@@ -24,6 +26,8 @@ export class EventBus {
   #emitter = new EventEmitter();
   #logger = new Logger('EventBus');
   #outbox = [];
+  #piecesSent = 0;
+  #received = '';
   #timer = null;
   #stopped = false;
 
@@ -34,12 +38,17 @@ export class EventBus {
   onModuleInit() {
     return this.db.listen(
       CHANNEL,
-      (text) => {
-        const [origin, topic, payload] = JSON.parse(text);
-        if (origin !== this.#instanceId) this.#emitter.emit(topic, payload);
-      },
+      (text) => this.#receive(text),
       () => this.#emitter.emit(EVENTS_MISSED),
     );
+  }
+
+  // An event's pieces share one transaction, so they arrive together and in order.
+  #receive(text) {
+    if (text.startsWith(this.#instanceId)) return;
+    const [, index, count, piece] = text.match(/^\S+ (\d+)\/(\d+) (.*)$/s);
+    this.#received = index === '1' ? piece : this.#received + piece;
+    if (index === count) this.#emitter.emit(...JSON.parse(this.#received));
   }
 
   on(topic, listener) {
@@ -56,7 +65,12 @@ export class EventBus {
   publish(db, topic, payload) {
     db.afterCommit(() => {
       this.#emitter.emit(topic, payload);
-      this.#outbox.push(JSON.stringify([this.#instanceId, topic, payload]));
+      const pieces = JSON.stringify([topic, payload]).match(PIECES);
+      for (const [index, piece] of pieces.entries()) {
+        // The serial number stops PostgreSQL from folding equal pieces into one.
+        const sender = `${this.#instanceId}:${this.#piecesSent++}`;
+        this.#outbox.push(`${sender} ${index + 1}/${pieces.length} ${piece}`);
+      }
       this.#sendSoon(BATCH_MS);
     });
   }

@@ -20,6 +20,8 @@ const HEARTBEAT_MS = 30_000;
 @WebSocketGateway({ path: '/ws', maxPayload: Limits.frameBytes })
 @Dependencies(SocketHub, FrameRouter, SessionsService, EventBus)
 export class SocketGateway {
+  /** Whether an upgrade request may open a socket. The sandbox narrows this. */
+  admits = () => true;
   #connections = new Set();
   #sessionCheck = new BackgroundTask('Sockets', () =>
     this.#dropEndedSessions(),
@@ -42,6 +44,11 @@ export class SocketGateway {
         connection.send('ready', { userId: connection.session.userId });
       }
     });
+  }
+
+  afterInit(server) {
+    server.options.verifyClient = ({ req }, answer) =>
+      answer(this.admits(req), 403);
   }
 
   handleConnection(socket) {
