@@ -1,4 +1,5 @@
 import { Bind, Controller, Dependencies } from '@nestjs/common';
+import countryToCurrency from 'country-to-currency';
 import { Access, Route } from '../common/http/route';
 import { wholeList } from '../common/paging';
 import { ValidQuery } from '../common/validation/params';
@@ -33,6 +34,7 @@ export class PlacesController {
   @Route('GET /cities/at', Access.SESSION, 'The city that a point belongs to')
   @Bind(ValidQuery(PointQuery))
   at(point) {
-    return presentCity(this.places.townAt(point));
+    const town = this.places.townAt(point);
+    return { ...presentCity(town), currency: countryToCurrency[town.country] };
   }
 }

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Icon, Photo, Stack, Tappable, Text } from '../ui';
+import { gearLabel, gearPrice } from './gearPrice';
+
+export function GearPrice({ item, variant = 'strong' }) {
+  const { amount, unit } = gearPrice(item);
+  return (
+    <Text variant="caption" color="quiet">
+      <Text variant={variant} color="accent" plain>
+        {amount}
+      </Text>{' '}
+      {unit}
+    </Text>
+  );
+}
+
+/** The cover photo, with a badge on gear that can be bought after trying it. */
+export function GearPhoto({ item, style }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Photo url={item.photoUrl} thumb style={style} />
+      {item.keepable && (
+        <Stack row gap={1} style={styles.badge}>
+          <Icon name="sparkles" size={11} color="onFill" />
+          <Text
+            color="onFill"
+            maxFontSizeMultiplier={1.2}
+            style={styles.badgeText}
+          >
+            Try & keep
+          </Text>
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+export function GearTile({ item, caption, dimmed, width, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={gearLabel(item, caption)}
+      onPress={onPress}
+      style={[styles.tile, { width }]}
+    >
+      <GearPhoto item={item} style={[styles.photo, dimmed && styles.dimmed]} />
+      <View>
+        <Text variant="label" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <GearPrice item={item} />
+        {Boolean(caption) && (
+          <Text variant="caption" color="quiet" numberOfLines={2}>
+            {caption}
+          </Text>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  tile: { gap: space(2) },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.button },
+  dimmed: { opacity: 0.4 },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    left: 6,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill,
+  },
+  badgeText: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
+}));
