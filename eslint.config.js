@@ -179,6 +179,10 @@ module.exports = [
     },
   },
   {
+    files: ['mobile/test/**'],
+    languageOptions: { globals: { market: 'readonly' } },
+  },
+  {
     files: ['mobile/**/*.web.js'],
     languageOptions: { globals: globals.browser },
   },

@@ -1,1 +1,7 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Metro handles `import()` itself; Jest needs it turned into `require`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};
