@@ -28,7 +28,7 @@ model Order {
   deliveryDiscountCents BigInt
   money                 Json
   pending               Json?
-  unsettledSince        DateTime? @db.Timestamptz
+  retryAt               DateTime? @db.Timestamptz
   change                Json?
   problem               Json?
   returnReport          Json?

@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
+import { adminCommand } from './cli/admin';
 import { StartupError } from './common/startup-error';
+import { Problem } from './rules/problem';
 
 export async function main() {
   const program = new Command('baby-gear')
@@ -11,11 +13,13 @@ export async function main() {
     .command('serve', { isDefault: true })
     .description('serve the API and the web app (the default)')
     .action(async () => (await import('./cli/serve')).serve());
+  program.addCommand(adminCommand());
 
   try {
     await program.parseAsync();
   } catch (error) {
-    console.error(error instanceof StartupError ? error.message : error);
+    const expected = error instanceof StartupError || error instanceof Problem;
+    console.error(expected ? error.message : error);
     process.exit(1);
   }
 }

@@ -37,8 +37,8 @@ CREATE TABLE orders (
   money jsonb NOT NULL,
   -- The action that waits for a payment's outcome.
   pending jsonb,
-  -- Set, in real time, while gateway steps are owed.
-  "unsettledSince" timestamptz,
+  -- While gateway steps are owed: when, in real time, to try them again.
+  "retryAt" timestamptz,
 
   -- Open matters, each null when there is none.
   change jsonb,
@@ -66,7 +66,7 @@ CREATE TABLE orders (
 CREATE INDEX orders_of_customer ON orders ("customerId", status, seq);
 CREATE INDEX orders_of_store ON orders ("storeId", status, seq);
 CREATE INDEX orders_inbox ON orders ("storeId", "expiresAt", seq) WHERE status = 'requested';
-CREATE INDEX orders_unsettled ON orders ("unsettledSince") WHERE "unsettledSince" IS NOT NULL;
+CREATE INDEX orders_unsettled ON orders ("retryAt") WHERE "retryAt" IS NOT NULL;
 
 ALTER TABLE blocked_ranges ADD FOREIGN KEY ("orderId") REFERENCES orders;
 

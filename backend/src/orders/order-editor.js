@@ -1,0 +1,109 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { loadGear } from '../availability/load-gear';
+import { Clock } from '../common/clock';
+import { Database } from '../common/database/database';
+import { sql } from '../common/database/sql';
+import { Actor, OrderStatus } from '../rules/enums';
+import { blocksOf, itemStatesOf } from '../rules/orders/footprint';
+import { OrderDraft } from '../rules/orders/order-draft';
+import { isDisplaced } from '../rules/orders/rivals';
+import { isOpen } from '../rules/orders/states';
+import { notFound } from '../rules/problem';
+import { lockStore } from '../stores/lock-store';
+import { OrderWriter } from './storage/order-writer';
+import { itemIdsOf, readOrder, readRequestsFor } from './storage/read-orders';
+
+const settledFootprint = (order) => [
+  blocksOf({ ...order, pending: null }),
+  itemStatesOf(order).map(({ status }) => status),
+];
+
+/** Whether a change may have cost a request its days, this order included. */
+function mayDisplace({ stored, order }) {
+  if (order.pending) return false;
+  if (order.status === OrderStatus.REQUESTED)
+    return Boolean(stored.pending || stored.change);
+  const takesDays = isOpen(order) || order.lines.some((line) => line.kept);
+  return (
+    takesDays &&
+    !isDeepStrictEqual(settledFootprint(stored), settledFootprint(order))
+  );
+}
+
+/**
+ * Changes orders under their store's lock. No money moves in here: each method
+ * answers with the orders that it saved, for the caller to settle afterwards.
+ */
+@Injectable()
+@Dependencies(Database, Clock, OrderWriter)
+export class OrderEditor {
+  constructor(db, clock, writer) {
+    this.db = db;
+    this.clock = clock;
+    this.writer = writer;
+  }
+
+  /** Runs `work(draft, tx)` on an order that has caught up with its deadlines. */
+  edit(orderId, work) {
+    return this.db.transaction(async (tx) => {
+      const store = await lockStore(
+        tx,
+        sql`(SELECT "storeId" FROM orders WHERE id = ${orderId})`,
+      );
+      if (!store) throw notFound('order');
+
+      const draft = new OrderDraft(
+        await readOrder(tx, orderId),
+        this.clock.now().toISOString(),
+      );
+      draft.catchUp();
+      await work(draft, tx);
+      draft.catchUp();
+      if (!draft.changed) return { order: draft.order, displaced: [] };
+
+      await this.writer.save(tx, draft);
+      const displaced = mayDisplace(draft)
+        ? await this.#rejectDisplaced(tx, store.id, draft.order.itemIds)
+        : [];
+      return {
+        order: displaced.find(({ id }) => id === orderId) ?? draft.order,
+        displaced: displaced.filter(({ id }) => id !== orderId),
+      };
+    });
+  }
+
+  /** Runs `work(tx)`, which takes days of an item, and rejects the requests on them. */
+  takeDays(storeId, itemId, work) {
+    return this.db.transaction(async (tx) => {
+      await lockStore(tx, storeId);
+      const result = await work(tx);
+      return {
+        result,
+        displaced: await this.#rejectDisplaced(tx, storeId, [itemId]),
+      };
+    });
+  }
+
+  async #rejectDisplaced(tx, storeId, itemIds) {
+    // A request that waits for a payment is looked at when that ends.
+    const requests = (await readRequestsFor(tx, storeId, itemIds)).filter(
+      ({ pending }) => !pending,
+    );
+    if (requests.length === 0) return [];
+
+    const now = this.clock.now().toISOString();
+    const gear = await loadGear(tx, itemIdsOf(requests), now);
+    const displaced = [];
+    for (const request of requests) {
+      const draft = new OrderDraft(request, now);
+      if (!isDisplaced(request, gear, draft.contextFor(Actor.SYSTEM).today))
+        continue;
+      draft.catchUp();
+      if (isOpen(draft.order)) draft.begin('displace', Actor.SYSTEM);
+      await this.writer.save(tx, draft);
+      displaced.push(draft.order);
+    }
+    return displaced;
+  }
+}
