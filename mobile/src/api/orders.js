@@ -8,7 +8,10 @@ import { postOnce, useWrite } from './writes';
 /** The first key part of every query whose answer an order can change. */
 const FOLLOWS_ORDERS = [
   'orders',
-  'calendar',
+  'availability',
+  'items',
+  'search',
+  'stores',
   'schedule',
   'trials',
   'conversations',
@@ -102,14 +105,23 @@ export function saveForOffline({ id, status, updatedAt }) {
     queryClient.prefetchQuery(query);
 }
 
-/** Performs `{action, ...body}` on an order and resolves to the order as it then is. */
+/** Performs an action with its body and resolves to the order as it then is. */
+export async function performAction(orderId, { action, ...body }) {
+  try {
+    const order = await postOnce(
+      `/orders/${orderId}/${ACTION_PATHS[action] ?? action}`,
+      body,
+    );
+    await storeOrder(order);
+    return order;
+  } catch (error) {
+    await (error.problem?.order
+      ? storeOrder(error.problem.order)
+      : refreshOrders());
+    throw error;
+  }
+}
+
 export function useOrderAction(orderId) {
-  return useWrite({
-    mutationFn: ({ action, ...body }) =>
-      postOnce(`/orders/${orderId}/${ACTION_PATHS[action] ?? action}`, body),
-    onSettled(answer, error) {
-      const order = answer ?? error.problem?.order;
-      return order ? storeOrder(order) : refreshOrders();
-    },
-  });
+  return useWrite({ mutationFn: (request) => performAction(orderId, request) });
 }

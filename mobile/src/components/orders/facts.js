@@ -19,3 +19,5 @@ const CALLED_OFF = [
 
 /** The rental never took place, or was undone. */
 export const isCalledOff = (order) => CALLED_OFF.includes(order.status);
+
+export const isRequest = (order) => order.status === OrderStatus.REQUESTED;

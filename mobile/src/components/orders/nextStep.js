@@ -1,5 +1,4 @@
 import { NextStep } from '../../generated/enums';
-import { Limits } from '../../generated/limits';
 import { formatDay } from '../../utils/days';
 import { formatInstant } from '../../utils/instants';
 import { formatMoney } from '../../utils/money';
@@ -102,20 +101,20 @@ const STEPS = {
       ? `Your payout waits until you settle it with ${other}, or support decides.`
       : `${other} is not paid until you have settled it together, or support decides.`,
   }),
-  [NextStep.RATING]: ({ mine, other, by }) => ({
+  [NextStep.RATING]: ({ other, by }) => ({
     icon: 'star',
     tone: 'good',
-    title: mine ? 'How was it?' : 'All done',
-    text: mine
-      ? `Help the next family: rate ${other} by ${by}.`
-      : `${other} can rate your store within ${Limits.reviewDays} days.`,
+    title: 'How was it?',
+    text: `Help the next family: rate ${other} by ${by}.`,
   }),
 };
 
 /** What the order waits for, as `{icon, tone, title, text, mine}`, or null once nothing is left. */
 export function describeNextStep(order) {
   const { next } = order;
-  if (!next) return null;
+  // Only the family has anything left to do on a completed order.
+  if (!next || (next.step === NextStep.RATING && isProvider(order)))
+    return null;
   const mine = next.actor === order.role;
   const words = STEPS[next.step]({
     order,

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatRange } from '../../../utils/days';
+import { formatMoney } from '../../../utils/money';
+import { plural } from '../../../utils/text';
+import { Button, Notice, Sheet, Stack, Text, toast, ValueLine } from '../../ui';
+import { orderTitle } from '../facts';
+import { contendersOf } from '../rivalry';
+import { RivalsTimeline } from '../RivalsTimeline';
+import { TrialNotice } from '../TrialNotice';
+
+function Displaced({ order }) {
+  if (order.rivals.length === 0)
+    return <Notice tone="good">No other request wants these days.</Notice>;
+  const names = order.rivals.map((rival) => rival.customerName).join(', ');
+  return (
+    <>
+      <Notice
+        tone="waiting"
+        icon="git-compare"
+        title={`This rejects ${plural(order.rivals.length, 'other request')}`}
+      >
+        {`${names} will be told that the days are taken, and will pay nothing.`}
+      </Notice>
+      <RivalsTimeline
+        contenders={contendersOf([order])}
+        currency={order.currency}
+        chosenId={order.id}
+      />
+    </>
+  );
+}
+
+export function AcceptSheet({ order, send, onClose }) {
+  const navigation = useNavigation();
+  const money = (cents) => formatMoney(cents, order.currency);
+  const family = order.customer.displayName;
+
+  async function accept() {
+    try {
+      await send();
+    } catch (error) {
+      // When only the bank is silent, the server finishes the acceptance by itself.
+      if (error.unanswered && error.code !== 'gateway_unavailable') throw error;
+      onClose();
+      const declined = error.code === 'card_declined';
+      toast.error(
+        declined
+          ? `The card was declined. ${family} has been asked for another card.`
+          : error,
+      );
+      // The refusal carries the order when it has been rejected in the attempt.
+      if (error.problem.order)
+        navigation.navigate('Order', { orderId: order.id });
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Accept this request?"
+      onClose={onClose}
+      footer={
+        <Button
+          needsNetwork
+          variant="success"
+          label="Accept and charge"
+          onPress={accept}
+        />
+      }
+    >
+      <Text>{`${orderTitle(order)} for ${family}, ${formatRange(order.start, order.end)}.`}</Text>
+      <Stack gap={2}>
+        <ValueLine
+          strong
+          label="You earn"
+          color="good"
+          value={money(order.earningsCents)}
+        />
+        <ValueLine
+          label="Charged to the family now"
+          value={money(order.totalCents)}
+        />
+        {order.depositCents > 0 && (
+          <ValueLine label="Deposit held" value={money(order.depositCents)} />
+        )}
+      </Stack>
+      <TrialNotice order={order} />
+      <Displaced order={order} />
+    </Sheet>
+  );
+}
