@@ -14,6 +14,21 @@ export async function main() {
     .description('serve the API and the web app (the default)')
     .action(async () => (await import('./cli/serve')).serve());
   program.addCommand(adminCommand());
+  program
+    .command('check-gateway <module>')
+    .description(
+      "run the contract suite on a payment adapter, in its provider's test mode",
+    )
+    .requiredOption('--card <token>', 'a test card that works')
+    .requiredOption('--declined-card <token>', 'a test card that is declined')
+    .requiredOption(
+      '--account <id>',
+      'a payout account that has finished onboarding',
+    )
+    .option('--currency <code>', 'the currency to pay in', 'EUR')
+    .action(async (name, options) =>
+      (await import('./cli/check-gateway')).checkGateway(name, options),
+    );
 
   try {
     await program.parseAsync();

@@ -7,5 +7,6 @@ CREATE TABLE payment_intents (
   currency text NOT NULL,
   card text NOT NULL,
   authorisation jsonb,
-  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'used', 'abandoned'))
+  -- An abandoned intent is released once the gateway has freed its money.
+  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'used', 'abandoned', 'released'))
 );

@@ -61,6 +61,8 @@ export class AdminService {
       payments: await this.db.rows(sql`
         SELECT ${columns}, coalesce(pending->'steps', '[]') || (money->'owedSteps') AS steps
         FROM orders o WHERE "retryAt" IS NOT NULL ORDER BY seq`),
+      checkouts: await this.db.rows(sql`
+        SELECT id, "amountCents", currency FROM payment_intents WHERE status = 'abandoned'`),
     };
   }
 }

@@ -46,7 +46,7 @@ export class ReconciliationService {
   async #check(payment, report) {
     const { reference, orderId } = payment;
     const skip = () => (report.inProgress += 1);
-    if (orderId ? isUnsettled(payment) : payment.status === 'open')
+    if (orderId ? isUnsettled(payment) : payment.status !== 'released')
       return skip();
 
     const ours = orderId

@@ -22,7 +22,7 @@ const describeSteps = (steps, currency) =>
     )
     .join(', ');
 
-export const describeQueue = ({ claims, problems, payments }) => [
+export const describeQueue = ({ claims, problems, payments, checkouts }) => [
   ...section(
     'Open claims',
     claims,
@@ -36,6 +36,11 @@ export const describeQueue = ({ claims, problems, payments }) => [
   ),
   ...section('Unfinished payments', payments, ({ steps, currency }) =>
     describeSteps(steps, currency),
+  ),
+  `Abandoned checkouts still to release: ${checkouts.length}`,
+  ...checkouts.map(
+    ({ id, amountCents, currency }) =>
+      `  ${id}  ${formatMoney(amountCents, currency)}`,
   ),
 ];
 

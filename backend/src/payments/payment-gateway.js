@@ -20,7 +20,8 @@ export class PaymentGateway {
     'cards',
     /**
      * `{key, reference, customerId, card, amountCents, currency}` →
-     * `{id, expiresAt}`. Reserves the money and keeps the card for later use.
+     * `{id, expiresAt}`. Reserves the money and keeps the card for later use,
+     * under the same token unless the answer has another as `card`.
      */
     'authorise',
     /** As `authorise`, for a deposit, while the customer may be away. */

@@ -21,7 +21,7 @@ export class PaymentIntentsService {
     this.db = db;
     this.clock = clock;
     this.gateway = gateway;
-    deadlines.handle(DEADLINE, (id) => this.#release(sql`id = ${id}`));
+    deadlines.handle(DEADLINE, (id) => this.#release(id));
   }
 
   async authorise(intent) {
@@ -76,15 +76,19 @@ export class PaymentIntentsService {
     );
   }
 
-  /** Frees the money now. If the gateway is away, the intent's deadline does it. */
-  abandon(id, customerId) {
-    return this.#release(sql`id = ${id} AND "customerId" = ${customerId}`);
+  /** Frees the money now. If the gateway is away, the intent's deadline keeps trying. */
+  async abandon(id, customerId) {
+    const isUnused = await this.db.run(sql`
+      UPDATE deadlines SET "dueAt" = ${this.clock.now()}
+      WHERE kind = ${DEADLINE} AND "subjectId" = (
+        SELECT id FROM payment_intents WHERE id = ${id} AND "customerId" = ${customerId})`);
+    if (isUnused) await this.#release(id);
   }
 
-  async #release(which) {
+  async #release(id) {
     const intent = await this.db.one(sql`
       UPDATE payment_intents SET status = 'abandoned'
-      WHERE ${which} AND status <> 'used' RETURNING *`);
+      WHERE id = ${id} AND status IN ('open', 'abandoned') RETURNING *`);
     if (!intent) return;
     try {
       // Asking again with the same key is the only way to learn a lost answer.
@@ -97,5 +101,8 @@ export class PaymentIntentsService {
     } catch (error) {
       if (!isCardDeclined(error)) throw error;
     }
+    await this.db.run(
+      sql`UPDATE payment_intents SET status = 'released' WHERE id = ${id}`,
+    );
   }
 }
