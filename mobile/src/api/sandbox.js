@@ -27,7 +27,7 @@ export function useSandboxClock() {
 export function useLedger() {
   return useQuery({
     queryKey: ['sandbox', 'ledger'],
-    queryFn: () => api.get('/sandbox/ledger'),
+    queryFn: () => api.get('/sandbox/ledger/currencies'),
   });
 }
 

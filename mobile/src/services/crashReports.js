@@ -9,11 +9,8 @@ export function startCrashReports() {
     collectUserIp: false,
     // Request and console breadcrumbs would carry positions, tokens and chat text.
     enabledBreadcrumbTypes: [],
-    onError(event) {
-      // The library attaches an error's own fields, such as a server's answer, under its name.
-      for (const { errorClass } of event.errors)
-        event.clearMetadata(errorClass);
-    },
+    // Where the library attaches a thrown value that is no Error, whatever it holds.
+    redactedKeys: ['non-error parameter', 'error cause'],
   });
 }
 

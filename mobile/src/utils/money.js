@@ -49,16 +49,22 @@ export function moneyInputText(cents, currency, decimal = phoneDecimal) {
   return (cents / 10 ** digits).toFixed(digits).replace('.', decimal);
 }
 
-function bareNumber(text, currency) {
-  return text
+const plain = (text) =>
+  text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(currency, '')
-    .replace(currencySymbol(currency).toUpperCase(), '')
+    .replace(/[\s'’٬\u200e\u200f]/g, '');
+
+function bareNumber(text, currency) {
+  const [, before, number, after] = plain(text)
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace(/٫/g, '.')
-    .replace(/[\s'’٬\u200e\u200f]/g, '')
-    .replace(/^[$£¥\u20a0-\u20c0]|[$£¥\u20a0-\u20c0]$|-$/g, '');
+    .replace(/[.,]-$/, '')
+    .match(/^([^\d.,]*)([\d.,]*)(.*)$/);
+  const names = ['', currency, plain(currencySymbol(currency))];
+  const isCurrency = (mark) =>
+    names.includes(mark) || /^[$£¥\u20a0-\u20c0]$/.test(mark);
+  return isCurrency(before) && isCurrency(after) ? number : '';
 }
 
 // Thousands, also in the Indian way (1,20,000).
@@ -79,12 +85,12 @@ function splitAtDecimal(number, decimal) {
  * exact amount. `1,200` could be either, so `decimal` decides.
  */
 export function parseMoney(text, currency, decimal = phoneDecimal) {
+  const digits = minorDigits(currency);
   const number = bareNumber(text, currency);
   const parts =
-    /^[\d.,]*\d[\d.,]*$/.test(number) && splitAtDecimal(number, decimal);
+    /\d/.test(number) && splitAtDecimal(number, digits > 0 && decimal);
   if (!parts) return null;
   const [whole, fraction] = parts;
-  const digits = minorDigits(currency);
   if (/\D/.test(whole) && !GROUPED.test(whole)) return null;
   if (/[^0]/.test(fraction.slice(digits))) return null;
   const cents = Number(

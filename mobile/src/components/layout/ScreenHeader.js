@@ -6,24 +6,28 @@ import { useGoBack } from './useGoBack';
 /** True on screens that slide up: they are closed, not left. */
 export const SlidesUpContext = createContext(false);
 
-export function ScreenHeader({ title, subtitle, large, actions, onBack }) {
-  const styles = useStyles();
+function BackButton({ onPress }) {
   const goBack = useGoBack();
   const slidesUp = useContext(SlidesUpContext);
+  return (
+    <IconButton
+      variant="outlined"
+      icon={slidesUp ? 'close' : 'chevron-back'}
+      label={slidesUp ? 'Close' : 'Back'}
+      onPress={onPress ?? goBack}
+    />
+  );
+}
+
+export function ScreenHeader({ title, subtitle, large, actions, onBack }) {
+  const styles = useStyles();
   return (
     <Stack
       row
       gap={large ? 2 : 3}
       style={[styles.header, large && styles.large]}
     >
-      {!large && (
-        <IconButton
-          variant="outlined"
-          icon={slidesUp ? 'close' : 'chevron-back'}
-          label={slidesUp ? 'Close' : 'Back'}
-          onPress={onBack ?? goBack}
-        />
-      )}
+      {!large && <BackButton onPress={onBack} />}
       <Stack grow gap={0}>
         {Boolean(title) && (
           <Text

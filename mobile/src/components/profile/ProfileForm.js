@@ -1,6 +1,7 @@
 import { useMe, useUpdateMe } from '../../api/me';
 import { uploadPhoto } from '../../api/media';
 import { Form, TextField, useAppForm } from '../form';
+import { CityField } from '../form/CityField';
 import { AvatarField } from './AvatarField';
 
 /** The profile's form and its save action, for onboarding and for later edits. */
@@ -39,6 +40,12 @@ export function ProfileForm({ form }) {
         rules={{ required: 'Enter your name.' }}
         autoCapitalize="words"
         autoComplete="name"
+      />
+      <CityField
+        name="home"
+        label="Your city"
+        hint="Search starts here. You can look elsewhere at any time."
+        rules={{ required: 'Choose your city.' }}
       />
     </Form>
   );

@@ -40,7 +40,7 @@ export function Button({
       label={label}
       aria-busy={working}
       disabled={blocked}
-      onPress={working ? undefined : press}
+      onPress={() => loading || press()}
       style={[
         styles.button,
         styles[variant],

@@ -9,6 +9,7 @@ export const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.outline,
   },
   inset: { paddingHorizontal: space(4), paddingVertical: space(3) },
+  dotSlot: { width: 36, alignItems: 'center' },
   dot: {
     width: 10,
     height: 10,

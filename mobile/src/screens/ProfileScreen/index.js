@@ -10,6 +10,7 @@ import { CommunityFigures } from './components/CommunityFigures';
 import { Identity } from './components/Identity';
 import { SandboxPanel } from './components/SandboxPanel';
 import { SettingsPanel } from './components/SettingsPanel';
+import { StorePanel } from './components/StorePanel';
 
 const ROLES = [
   { value: Role.CUSTOMER, label: 'Customer', icon: 'search' },
@@ -49,6 +50,7 @@ export default function ProfileScreen({ navigation }) {
       <Identity me={me.data} />
       <Segmented label="Role" options={ROLES} value={role} onChange={setRole} />
       <CommunityFigures query={community} />
+      <StorePanel />
       <SettingsPanel me={me.data} />
       {isSandbox && <SandboxPanel />}
       <AccountPanel />

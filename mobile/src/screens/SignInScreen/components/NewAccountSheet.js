@@ -1,11 +1,13 @@
 import { signInToSandbox } from '../../../api/sandbox';
 import { Form, TextField, useAppForm } from '../../../components/form';
 import { Button, Sheet } from '../../../components/ui';
-import { Limits } from '../../../generated/limits';
 import { useBusyPress } from '../../../hooks/useBusyPress';
 
 export function NewAccountSheet({ onClose }) {
-  const form = useAppForm({ defaultValues: { name: '' } });
+  const form = useAppForm({
+    rules: 'SandboxSignInDto',
+    defaultValues: { name: '' },
+  });
   const [signIn, busy] = useBusyPress(
     form.submit(({ name }) => signInToSandbox(name)),
   );
@@ -23,7 +25,6 @@ export function NewAccountSheet({ onClose }) {
           name="name"
           label="Account name"
           hint="Type the same name later to come back to this account."
-          rules={{ required: true, maxLength: Limits.displayNameLength }}
           autoFocus
           autoCapitalize="words"
           returnKeyType="go"
