@@ -8,7 +8,10 @@ import { CommonModule } from './common/common.module';
 import { ItemsModule } from './items/items.module';
 import { MediaModule } from './media/media.module';
 import { NotificationsModule } from './notifications/notifications.module';
+import { BlocksModule } from './orders/blocks/blocks.module';
+import { OrderCalendarModule } from './orders/order-calendar/order-calendar.module';
 import { OrdersModule } from './orders/orders.module';
+import { StoreScheduleModule } from './orders/schedule/schedule.module';
 import { LiveGatewayModule } from './payments/live-gateway.module';
 import { PaymentsModule } from './payments/payments.module';
 import { PlacesModule } from './places/places.module';
@@ -31,6 +34,9 @@ import { UsersModule } from './users/users.module';
     AvailabilityModule,
     SearchModule,
     OrdersModule,
+    OrderCalendarModule,
+    StoreScheduleModule,
+    BlocksModule,
     TrialsModule,
     ReviewsModule,
     ChatModule,

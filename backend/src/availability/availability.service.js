@@ -7,7 +7,7 @@ import { notFound } from '../rules/problem';
 import { loadGear } from './load-gear';
 
 const HIDDEN_STORES = [StoreStatus.DRAFT, StoreStatus.DELETED];
-const HIDDEN_ITEMS = [ItemStatus.DRAFT, ItemStatus.DELETED];
+const HIDDEN_ITEMS = [ItemStatus.DRAFT, ItemStatus.PAUSED, ItemStatus.DELETED];
 
 @Injectable()
 @Dependencies(Database, Clock)

@@ -8,7 +8,7 @@ import { Access, Route } from '../../common/http/route';
 import { RequestId } from '../../common/idempotency/request-id';
 import { UserId, ValidBody } from '../../common/validation/params';
 import {
-  BasketDto,
+  QuoteDto,
   CreateOrderDto,
   PaymentIntentDto,
 } from '../dto/checkout.dto';
@@ -23,7 +23,7 @@ export class CheckoutController {
   }
 
   @Route('POST /orders/quote', Access.SESSION, 'Price a basket')
-  @Bind(UserId(), ValidBody(BasketDto))
+  @Bind(UserId(), ValidBody(QuoteDto))
   quote(userId, basket) {
     return this.checkout.quote(userId, basket);
   }

@@ -14,13 +14,15 @@ import { PickupWindow } from '../../rules/enums';
 import { Limits } from '../../rules/limits';
 import { CardToken } from './card-token';
 
-export class DeliveryDto {
+export class PinDto {
   @Latitude()
   lat;
 
   @Longitude()
   lng;
+}
 
+export class DeliveryDto extends PinDto {
   @Text({ max: Limits.addressLength })
   address;
 }
@@ -33,18 +35,26 @@ export class DatesDto {
   end;
 }
 
-export class BasketDto extends DatesDto {
+class RentalDto extends DatesDto {
   @List(id, { min: 1, max: Limits.orderItems })
   itemIds;
-
-  @Nested(DeliveryDto, { optional: true, description: 'Leave out for pickup.' })
-  delivery;
 
   @Flag({
     optional: true,
     description: 'The family is deciding whether to buy.',
   })
   trial;
+}
+
+/** A delivery is priced by its pin, before the address has been typed. */
+export class QuoteDto extends RentalDto {
+  @Nested(PinDto, { optional: true, description: 'Leave out for pickup.' })
+  delivery;
+}
+
+export class BasketDto extends RentalDto {
+  @Nested(DeliveryDto, { optional: true, description: 'Leave out for pickup.' })
+  delivery;
 }
 
 export class PaymentIntentDto extends BasketDto {

@@ -29,12 +29,19 @@ function addedDays(order, range) {
   ].filter((part) => part.start <= part.end);
 }
 
+/** The order's items. Gear that the family has itself is not overdue to it. */
+export const itemsToChange = (order, gear) =>
+  itemsOf(order, gear).map((item) =>
+    order.status === OrderStatus.ACTIVE ? { ...item, dueBackOn: null } : item,
+  );
+
+/** A provider may waive the store's own notice and away dates. */
+export const storeAsSeenBy = (store, actor) =>
+  actor === Actor.PROVIDER ? { ...store, noticeDays: 0, away: [] } : store;
+
 /** Throws unless the order can have every day of the range. */
 export function assertDaysFree(order, range, { gear, today }) {
-  const hasTheGear = order.status === OrderStatus.ACTIVE;
-  const items = itemsOf(order, gear).map((item) =>
-    hasTheGear ? { ...item, dueBackOn: null } : item,
-  );
+  const items = itemsToChange(order, gear);
   const obstacles = addedDays(order, range).flatMap((part) =>
     itemObstacles(items, part, today),
   );
@@ -88,11 +95,7 @@ export function assertCanPropose(order, range, context) {
     });
   }
 
-  // A provider may waive the store's own notice and away dates.
-  const store =
-    actor === Actor.PROVIDER
-      ? { ...gear.store, noticeDays: 0, away: [] }
-      : gear.store;
+  const store = storeAsSeenBy(gear.store, actor);
   const newEnds = [moved && range.start, range.end !== order.end && range.end];
   const obstacles = [
     ...lengthObstacles(range, minimumDays(order)),
