@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 import { api } from './client';
 import { usePagedQuery } from './paging';
 import { queryClient } from './queryClient';
@@ -14,13 +14,17 @@ const invalidates = [
 
 const itemKey = (itemId) => ['items', itemId];
 
-export function useItem(itemId) {
-  return useQuery({
-    queryKey: itemKey(itemId),
-    queryFn: ({ signal }) => api.get(`/items/${itemId}`, undefined, { signal }),
-    enabled: Boolean(itemId),
-  });
-}
+const itemQuery = (itemId) => ({
+  queryKey: itemKey(itemId),
+  queryFn: ({ signal }) => api.get(`/items/${itemId}`, undefined, { signal }),
+  enabled: Boolean(itemId),
+});
+
+export const useItem = (itemId) => useQuery(itemQuery(itemId));
+
+/** One query for each id, in the same order. */
+export const useItems = (itemIds) =>
+  useQueries({ queries: itemIds.map(itemQuery) });
 
 /** With `start` and `end`, each item also has `free` and `price`. */
 export function useStoreItems(storeId, params = {}) {

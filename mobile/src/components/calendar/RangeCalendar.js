@@ -8,7 +8,7 @@ import { Button, Chip, Panel, Stack, Text } from '../ui';
 import { Legend } from './Legend';
 import { anchorOf, markDay, tapEnds } from './markDay';
 import { MonthGrid } from './MonthGrid';
-import { monthOf } from './months';
+import { firstDayOf, monthOf } from './months';
 import { explainObstacle } from './obstacleText';
 import {
   nearestFreeRanges,
@@ -42,6 +42,7 @@ export function RangeCalendar({
   availability: calendar,
   value,
   onChange,
+  openOn,
   highlights = [],
   shortcuts = true,
   takenLabel = 'Taken',
@@ -53,12 +54,18 @@ export function RangeCalendar({
       ? calendar.ownStart
       : calendar.today,
   );
-  const [month, setMonth] = useState(() => {
-    const opening = calendar.startFixed
-      ? value.end
-      : (value?.start ?? calendar.firstStart);
-    return monthOf(opening < calendar.today ? calendar.today : opening);
-  });
+  const focus =
+    (calendar.startFixed ? value.end : value?.start) ??
+    openOn ??
+    calendar.firstStart;
+  const focusMonth = monthOf(focus < calendar.today ? calendar.today : focus);
+  const [month, setMonth] = useState(focusMonth);
+  // The page follows dates that were set from outside, but stays put when they are cleared.
+  const [followed, setFollowed] = useState(focus);
+  if (focus !== followed) {
+    setFollowed(focus);
+    if (value) setMonth(focusMonth);
+  }
   // The last choice that could not be followed: a range, or a first day with no end.
   const [refused, setRefused] = useState(null);
 
@@ -98,11 +105,6 @@ export function RangeCalendar({
     change(range);
   }
 
-  function jumpTo(range) {
-    setMonth(monthOf(calendar.startFixed ? range.end : range.start));
-    attempt(range);
-  }
-
   function pressDay(day) {
     const anchor = anchorOf(calendar, value);
     attempt(
@@ -113,13 +115,13 @@ export function RangeCalendar({
   }
 
   function pressShortcut(days) {
-    if (value) return jumpTo(rangeOfLength(value.start, days));
-    const shown = `${month}-01`;
+    if (value) return attempt(rangeOfLength(value.start, days));
+    const shown = firstDayOf(month);
     const wish = rangeOfLength(
       shown > calendar.firstStart ? shown : calendar.firstStart,
       days,
     );
-    return jumpTo(nearestFreeRanges(calendar, wish).pop() ?? wish);
+    return attempt(nearestFreeRanges(calendar, wish).pop() ?? wish);
   }
 
   const legend = [
@@ -191,7 +193,7 @@ export function RangeCalendar({
           )}
         </Stack>
       </Panel>
-      {refusal && <Refusal {...refusal} onChoose={jumpTo} />}
+      {refusal && <Refusal {...refusal} onChoose={attempt} />}
     </Stack>
   );
 }

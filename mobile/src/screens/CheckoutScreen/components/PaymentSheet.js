@@ -1,0 +1,43 @@
+import { useChosenCard } from '../../../api/cards';
+import { CardPicker } from '../../../components/payments/CardPicker';
+import { Button, Sheet, Text, ValueLine } from '../../../components/ui';
+import { Limits } from '../../../generated/limits';
+import { formatMoney } from '../../../utils/money';
+
+export function PaymentSheet({ visible, quote, onPay, onClose }) {
+  const card = useChosenCard();
+  const money = (cents) => formatMoney(cents, quote.currency);
+  const footer = (
+    <Button
+      label="Send request"
+      icon="lock-closed"
+      needsNetwork
+      disabled={!card}
+      onPress={() => onPay(card.token)}
+    />
+  );
+
+  return (
+    <Sheet visible={visible} title="Payment" onClose={onClose} footer={footer}>
+      <ValueLine
+        strong
+        label="Total"
+        hint={`Set aside now, charged only if ${quote.store.name} accepts`}
+        value={money(quote.totalCents)}
+      />
+      {quote.depositCents > 0 && (
+        <ValueLine
+          label="Deposit"
+          hint={`Held from acceptance until ${Limits.claimHours} hours after the return`}
+          value={money(quote.depositCents)}
+        />
+      )}
+      <CardPicker />
+      <Text variant="caption" color="quiet">
+        This card is kept for this order’s later holds and charges: the deposit,
+        extra or overdue days, and gear that you choose to keep. By sending the
+        request you accept the provider’s conditions.
+      </Text>
+    </Sheet>
+  );
+}
