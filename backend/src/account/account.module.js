@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
+import { MediaModule } from '../media/media.module';
+import { AccountDeletionService } from './account-deletion.service';
+import { AccountController } from './account.controller';
 
-@Module({})
+@Module({
+  imports: [AuthModule, MediaModule],
+  controllers: [AccountController],
+  providers: [AccountDeletionService],
+})
 export class AccountModule {}
