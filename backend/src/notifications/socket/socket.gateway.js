@@ -61,6 +61,8 @@ export class SocketGateway {
     socket.on('message', (bytes) =>
       connection.enqueue(() => this.router.receive(connection, bytes)),
     );
+    // A peer that breaks the protocol is closed, and must not fill the error log.
+    socket.removeAllListeners('error').on('error', () => {});
     socket.on('close', () => {
       clearTimeout(authTimer);
       this.#connections.delete(connection);
