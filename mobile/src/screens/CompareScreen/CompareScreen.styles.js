@@ -1,0 +1,50 @@
+import { makeStyles } from '../../theme';
+
+export const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
+  columns: { flexDirection: 'row', gap: space(2) },
+  heads: {
+    paddingHorizontal: gutter,
+    paddingBottom: space(3),
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+  },
+  head: { flex: 1, gap: space(1) },
+  photo: {
+    height: 72,
+    borderRadius: radius.button,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  leading: { borderColor: colors.good },
+  lead: { position: 'absolute', top: space(1), left: space(1) },
+  cell: {
+    flex: 1,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space(1),
+    paddingVertical: space(2),
+    paddingHorizontal: 2,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+  best: { backgroundColor: colors.goodWash, borderColor: colors.goodWash },
+  failed: { backgroundColor: colors.badWash, borderColor: colors.badWash },
+  blank: {
+    backgroundColor: 'transparent',
+    borderStyle: 'dashed',
+    borderColor: colors.control,
+  },
+  pips: { flexDirection: 'row', gap: 3 },
+  pip: {
+    width: 9,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.control,
+    opacity: 0.35,
+  },
+  label: { flexShrink: 1 },
+  fill: { flex: 1 },
+}));
