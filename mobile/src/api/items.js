@@ -58,6 +58,15 @@ export const useSaveItem = () =>
     invalidates,
   });
 
+export const useBlockNewItem = () =>
+  useWrite({
+    async mutationFn({ itemId, ranges }) {
+      for (const range of ranges)
+        await api.post(`/items/${itemId}/block`, range);
+    },
+    invalidates,
+  });
+
 export const useDeleteItem = () =>
   useWrite({
     mutationFn: (itemId) => api.delete(`/items/${itemId}`),
