@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
+import { RevealContext } from '../ui/RevealingScroll';
 
 export function Input({
   label,
@@ -23,8 +24,20 @@ export function Input({
     listener?.(event);
   };
 
+  // The keyboard shortens the page, which can leave the field behind it.
+  const box = useRef(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if (!focused || !reveal) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      reveal(box.current),
+    );
+    return () => subscription.remove();
+  }, [focused, reveal]);
+
   return (
     <View
+      ref={box}
       style={[
         styles.box,
         focused && styles.focused,

@@ -13,7 +13,7 @@ export function Icon({ name, size = 20, color = 'text', style }) {
         name={name}
         size={size}
         color={tint}
-        style={style}
+        style={[{ lineHeight: size }, style]}
       />
     );
   }

@@ -1,7 +1,8 @@
 import { createContext, useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-const MARGIN = 16;
+// Leaves room for the label above a field.
+const MARGIN = 40;
 const grow = { flexGrow: 1 };
 
 /** A function that scrolls a view of the nearest scrolling body into sight. */
