@@ -45,7 +45,7 @@ export function RentLines({ amounts }) {
 }
 
 /** What a family pays, for a quote or an order. */
-export function Amounts({ amounts }) {
+export function Amounts({ amounts, showDeposit = true }) {
   const money = (cents) => formatMoney(cents, amounts.currency);
   return (
     <Stack>
@@ -61,7 +61,7 @@ export function Amounts({ amounts }) {
         }
         value={money(amounts.totalCents)}
       />
-      {amounts.depositCents > 0 && (
+      {showDeposit && amounts.depositCents > 0 && (
         <ValueLine
           label="Deposit"
           hint="A hold on the card, not a charge"

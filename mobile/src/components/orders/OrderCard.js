@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles, useTheme } from '../../theme';
 import { formatRange } from '../../utils/days';
-import { orderStatuses } from '../../utils/labels';
+
 import { formatMoney } from '../../utils/money';
 import { plural } from '../../utils/text';
 import { Divider, Icon, Panel, Stack, Text } from '../ui';
@@ -32,20 +32,9 @@ export function OrderCard({ order }) {
     isProvider(order) ? order.earningsCents : order.totalCents,
     order.currency,
   );
-  const spoken = [
-    orderTitle(order),
-    orderStatuses[order.status].label,
-    otherParty(order),
-    dates,
-    amount,
-    step?.title,
-  ];
 
   return (
-    <Panel
-      label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Order', { orderId: order.id })}
-    >
+    <Panel onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Stack row align="flex-start">
         <ItemThumbs items={order.items} />
         <Stack grow gap={0}>

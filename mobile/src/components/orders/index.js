@@ -3,6 +3,8 @@ export { ItemThumbs } from './ItemThumbs';
 export { OrderCard } from './OrderCard';
 export { OrderStatusChip } from './OrderStatusChip';
 export {
+  describeDates,
+  needsAnswer,
   isCalledOff,
   isProvider,
   isRequest,
@@ -18,3 +20,4 @@ export { RivalsTimeline } from './RivalsTimeline';
 export { TrialNotice } from './TrialNotice';
 export { describeChangeCost } from './changeCost';
 export { TimeLeft } from './TimeLeft';
+export { GearAndDates } from './GearAndDates';

@@ -48,7 +48,7 @@ const STEPS = {
       : `${other} has until ${by} to answer.`,
   }),
   [NextStep.HANDOVER]: ({ order, provider, other }) => ({
-    icon: order.delivered ? 'car' : 'hand-left',
+    icon: order.delivered ? 'car' : 'bag-handle',
     tone: 'good',
     title: `${order.delivered ? 'Delivery' : 'Pickup'} on ${formatInstant(order.startsAt, order.timeZone)}`,
     text: provider

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useMe } from '../../api/me';
 import { useOrders } from '../../api/orders';
 import { PagedList, Screen } from '../../components/layout';
-import { OrderCard } from '../../components/orders';
+import { needsAnswer, OrderCard } from '../../components/orders';
 import {
   Button,
   EmptyState,
@@ -32,6 +32,10 @@ const WHEN_EMPTY = {
   },
 };
 
+function useWaitingCount(role, tab) {
+  return useOrders(role, tab).data?.results.filter(needsAnswer).length;
+}
+
 const renderOrder = ({ item }) => <OrderCard order={item} />;
 
 export default function OrdersScreen({ navigation }) {
@@ -40,6 +44,10 @@ export default function OrdersScreen({ navigation }) {
   const hasStore = Boolean(useMe().data.storeId);
   const [tab, setTab] = useState(OrderTab.UPCOMING);
   const orders = useOrders(role, tab);
+  const waiting = {
+    [OrderTab.UPCOMING]: useWaitingCount(role, OrderTab.UPCOMING),
+    [OrderTab.ACTIVE]: useWaitingCount(role, OrderTab.ACTIVE),
+  };
 
   const storeTools = role === Role.PROVIDER && hasStore && (
     <>
@@ -69,7 +77,10 @@ export default function OrdersScreen({ navigation }) {
     >
       <Segmented
         label="Orders to show"
-        options={TABS}
+        options={TABS.map((option) => ({
+          ...option,
+          badge: waiting[option.value],
+        }))}
         value={tab}
         onChange={setTab}
         style={styles.tabs}

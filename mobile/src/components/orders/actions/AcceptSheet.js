@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatRange } from '../../../utils/days';
+
 import { formatMoney } from '../../../utils/money';
 import { plural } from '../../../utils/text';
-import { Button, Notice, Sheet, Stack, Text, toast, ValueLine } from '../../ui';
-import { orderTitle } from '../facts';
+import { Button, Notice, Sheet, Stack, toast, ValueLine } from '../../ui';
+import { GearAndDates } from '../GearAndDates';
 import { contendersOf } from '../rivalry';
 import { RivalsTimeline } from '../RivalsTimeline';
 import { TrialNotice } from '../TrialNotice';
@@ -16,7 +16,7 @@ function Displaced({ order }) {
     <>
       <Notice
         tone="waiting"
-        icon="git-compare"
+        icon="people"
         title={`This rejects ${plural(order.rivals.length, 'other request')}`}
       >
         {`${names} will be told that the days are taken, and will pay nothing.`}
@@ -48,8 +48,7 @@ export function AcceptSheet({ order, send, onClose }) {
           ? `The card was declined. ${family} has been asked for another card.`
           : error,
       );
-      // The refusal carries the order when it has been rejected in the attempt.
-      if (error.problem.order)
+      if (error.problem.order?.rejection)
         navigation.navigate('Order', { orderId: order.id });
     }
   }
@@ -57,7 +56,7 @@ export function AcceptSheet({ order, send, onClose }) {
   return (
     <Sheet
       visible
-      title="Accept this request?"
+      title={`Lend to ${family}?`}
       onClose={onClose}
       footer={
         <Button
@@ -68,7 +67,7 @@ export function AcceptSheet({ order, send, onClose }) {
         />
       }
     >
-      <Text>{`${orderTitle(order)} for ${family}, ${formatRange(order.start, order.end)}.`}</Text>
+      <GearAndDates order={order} />
       <Stack gap={2}>
         <ValueLine
           strong

@@ -1,5 +1,5 @@
 import { OrderAction } from '../../../generated/enums';
-import { isProvider, isRequest } from '../facts';
+import { isRequest } from '../facts';
 import { AcceptSheet } from './AcceptSheet';
 import { CancelSheet } from './CancelSheet';
 import { CardSheet } from './CardSheet';
@@ -17,7 +17,7 @@ import { RejectSheet } from './RejectSheet';
 /**
  * Every action that the server can offer, most pressing first. One opens a `Sheet`, opens a
  * `screen` or asks a `question`. The first that is `main` takes the bottom bar, with its `beside`
- * and `below`. An `inline` one has its button in the panel that it concerns. The rest go in a menu.
+ * and `below`. An `inline` one shows only in the panel that it concerns. The rest go in a menu.
  */
 const ACTIONS = {
   [OrderAction.REPLACE_CARD]: (order) => ({
@@ -69,7 +69,7 @@ const ACTIONS = {
   }),
   [OrderAction.HANDOVER]: () => ({
     label: 'Mark handed over',
-    icon: 'hand-left-outline',
+    icon: 'bag-handle-outline',
     main: true,
     Sheet: HandoverSheet,
     done: 'Handed over. The rental is running.',
@@ -113,7 +113,7 @@ const ACTIONS = {
     label: isRequest(order) ? 'Offer other dates' : 'Change dates',
     icon: 'calendar-outline',
     variant: 'secondary',
-    inline: !isRequest(order),
+
     screen: 'ChangeDates',
   }),
   [OrderAction.END_EARLY]: () => ({
@@ -132,7 +132,7 @@ const ACTIONS = {
     label: isRequest(order) ? 'Cancel request' : 'Cancel order',
     icon: 'close-circle-outline',
     variant: 'danger',
-    inline: !(isRequest(order) && isProvider(order)),
+
     Sheet: CancelSheet,
     done: 'The order is cancelled.',
   }),

@@ -1,17 +1,21 @@
-import { describeChangeCost, otherParty } from '../../../components/orders';
+import {
+  describeChangeCost,
+  describeDates,
+  otherParty,
+} from '../../../components/orders';
 import { ActionButton } from '../../../components/orders/actions';
 import { Icon, Panel, Stack, Text } from '../../../components/ui';
 import { OrderAction } from '../../../generated/enums';
-import { countDays, formatRange } from '../../../utils/days';
-import { plural } from '../../../utils/text';
+import { formatRange } from '../../../utils/days';
+
 import { useStyles } from '../OrderScreen.styles';
 
 export function ChangePanel({ order, onStart }) {
   const styles = useStyles();
-  const { start, end, by, isOffer } = order.change;
+  const { by, isOffer } = order.change;
   const author = by === order.role ? 'You' : otherParty(order);
   const before = formatRange(order.start, order.end);
-  const after = `${formatRange(start, end)} · ${plural(countDays(start, end), 'day')}`;
+  const after = describeDates(order.change);
   return (
     <Panel
       title={`${author} ${isOffer ? 'offered other' : 'proposed new'} dates`}

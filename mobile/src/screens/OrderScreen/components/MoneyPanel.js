@@ -62,7 +62,7 @@ function FamilyMoney({ order }) {
       </Panel>
       {!isCalledOff(order) && (
         <Panel title="Rental price">
-          <Amounts amounts={order} />
+          <Amounts amounts={order} showDeposit={isRequest(order)} />
         </Panel>
       )}
     </>

@@ -31,6 +31,12 @@ export function OrderStory({ order, onRefresh }) {
   const { start, sheet } = useActionFlow([order]);
   const { more, ...bar } = arrangeActions(order);
   const acting = { order, onStart: start };
+  const trial =
+    isProvider(order) && isRequest(order) ? (
+      <TrialNotice order={order} />
+    ) : (
+      <OrderTrialPanel order={order} />
+    );
 
   return (
     <Screen
@@ -46,14 +52,11 @@ export function OrderStory({ order, onRefresh }) {
       {order.claim && <ClaimPanel {...acting} />}
       {order.problem && <ProblemPanel {...acting} />}
       <SimilarGear order={order} />
-      {isProvider(order) && isRequest(order) ? (
-        <TrialNotice order={order} />
-      ) : (
-        <OrderTrialPanel order={order} />
-      )}
+      {order.trial && trial}
       {isProvider(order) && <FamilyPanel order={order} />}
       <GearPanel {...acting} />
       <MeetingPanel order={order} />
+      {!order.trial && trial}
       <MoneyPanel order={order} />
       {order.review && <ReviewPanel order={order} />}
       <Timeline order={order} />

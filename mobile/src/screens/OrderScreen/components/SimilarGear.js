@@ -25,7 +25,7 @@ function Suggestions({ order: { start, end, items, store } }) {
 
   return (
     <Section
-      title={`Free ${formatRange(start, end)}`}
+      title={`Available ${formatRange(start, end)}`}
       action={{ label: 'Search', onPress: search }}
     >
       <QueryBoundary query={query} skeleton={<Skeleton height={180} />}>

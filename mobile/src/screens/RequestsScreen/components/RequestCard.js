@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import {
   describeNextStep,
   FamilyGlance,
-  ItemThumbs,
-  orderTitle,
+  GearAndDates,
   Quotation,
   TimeLeft,
 } from '../../../components/orders';
 import { ActionButton } from '../../../components/orders/actions';
 import {
+  Icon,
   Notice,
   Stack,
   StatusChip,
@@ -16,23 +16,19 @@ import {
   Text,
 } from '../../../components/ui';
 import { NextStep, OrderAction } from '../../../generated/enums';
-import { formatRange } from '../../../utils/days';
+
 import { formatMoney } from '../../../utils/money';
-import { plural } from '../../../utils/text';
+import { formatDistance } from '../../../utils/text';
 import { useStyles } from '../RequestsScreen.styles';
 
 function trialLabel({ items }) {
-  return items.some((item) => item.reserved)
-    ? 'Trial · reserves the item'
-    : 'Trial';
+  return items.some((item) => item.reserved) ? 'Trial, reserves it' : 'Trial';
 }
 
 export function RequestCard({ order, onStart }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const family = order.customer.displayName;
-  const dates = `${formatRange(order.start, order.end)} · ${plural(order.days, 'day')}`;
-  const earnings = formatMoney(order.earningsCents, order.currency);
   const holdUp = order.next.step !== NextStep.ANSWER && describeNextStep(order);
   const button = { order, onStart, compact: true };
 
@@ -42,36 +38,32 @@ export function RequestCard({ order, onStart }) {
       aria-label={`Request from ${family}`}
       style={styles.card}
     >
-      <Stack row wrap gap={2}>
-        <TimeLeft until={order.expiresAt} />
-        {order.trial && (
-          <StatusChip tone="info" icon="flask" label={trialLabel(order)} />
-        )}
-        {order.delivered && <StatusChip icon="car" label="You deliver" />}
+      <Stack row align="flex-start">
+        <Stack row wrap grow gap={2}>
+          <TimeLeft until={order.expiresAt} />
+          {order.trial && (
+            <StatusChip tone="info" icon="flask" label={trialLabel(order)} />
+          )}
+          {order.delivered && (
+            <StatusChip
+              icon="car"
+              label={`Deliver ${formatDistance(order.delivery.distanceKm)}`}
+            />
+          )}
+        </Stack>
+        <Text variant="header" plain color="accent">
+          <Text variant="caption" color="quiet">
+            {'You earn '}
+          </Text>
+          {formatMoney(order.earningsCents, order.currency)}
+        </Text>
       </Stack>
       <Tappable
-        label={`${orderTitle(order)}, ${dates}, you earn ${earnings}`}
         onPress={() => navigation.navigate('Order', { orderId: order.id })}
       >
-        <Stack row>
-          <ItemThumbs items={order.items} />
-          <Stack grow gap={0}>
-            <Text variant="strong" numberOfLines={2}>
-              {orderTitle(order)}
-            </Text>
-            <Text variant="caption" color="quiet">
-              {dates}
-            </Text>
-          </Stack>
-          <Stack gap={0} align="flex-end">
-            <Text variant="header" plain color="accent">
-              {earnings}
-            </Text>
-            <Text variant="caption" color="quiet">
-              you earn
-            </Text>
-          </Stack>
-        </Stack>
+        <GearAndDates order={order}>
+          <Icon name="chevron-forward" size={18} color="quiet" />
+        </GearAndDates>
       </Tappable>
       <FamilyGlance customer={order.customer} />
       <Quotation text={order.note} />

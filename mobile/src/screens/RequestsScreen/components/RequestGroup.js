@@ -13,7 +13,7 @@ export function RequestGroup({ requests, onStart }) {
       {isContest && (
         <Stack style={styles.comparison}>
           <Stack row gap={2}>
-            <Icon name="git-compare" size={18} color="waiting" />
+            <Icon name="people" size={18} color="waiting" />
             <Text variant="strong" role="heading" style={styles.contestTitle}>
               {`${contenders.length} requests compete`}
             </Text>

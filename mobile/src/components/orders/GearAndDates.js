@@ -1,0 +1,18 @@
+import { Stack, Text } from '../ui';
+import { describeDates, orderTitle } from './facts';
+import { ItemThumbs } from './ItemThumbs';
+
+export function GearAndDates({ order, children }) {
+  return (
+    <Stack row>
+      <ItemThumbs items={order.items} />
+      <Stack grow gap={0}>
+        <Text variant="strong" numberOfLines={2}>
+          {orderTitle(order)}
+        </Text>
+        <Text color="quiet">{describeDates(order)}</Text>
+      </Stack>
+      {children}
+    </Stack>
+  );
+}
