@@ -34,6 +34,7 @@ model Item {
   dueBackOn          DateTime? @db.Date
   status             String    @default("active")
   createdAt          DateTime  @db.Timestamptz
+  searchText         String?
 
   @@map("items")
 }

@@ -22,6 +22,7 @@ model Store {
   ratingAvg        Float    @default(0)
   ratingCount      Int      @default(0)
   createdAt        DateTime @db.Timestamptz
+  earthPosition    Unsupported("cube")?
 
   @@map("stores")
 }

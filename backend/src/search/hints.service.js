@@ -1,0 +1,70 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { loadGear } from '../availability/load-gear';
+import { Database } from '../common/database/database';
+import { hasLaterOrder, nearestFreeRanges } from '../rules/availability';
+import { daysBetween } from '../rules/days';
+import { Limits } from '../rules/limits';
+import { kmToStore } from './search-views';
+import { matchesQuery, nearestQuery } from './store-queries';
+
+const STORES_ASKED = 3;
+const ITEMS_ASKED = 10;
+
+const radiusTo = (store, { origin }) =>
+  store ? Math.ceil(kmToStore(origin, store)) : null;
+
+/** What would turn a search that finds nothing into one that does. */
+@Injectable()
+@Dependencies(Database)
+export class HintsService {
+  constructor(db) {
+    this.db = db;
+  }
+
+  async find(criteria) {
+    const widest = { ...criteria, radiusKm: Limits.maxRadiusKm };
+    const onAnyDates = await this.db.rows(
+      nearestQuery({ ...widest, range: null }, STORES_ASKED),
+    );
+    if (!criteria.range || onAnyDates.length === 0) {
+      return { radiusKm: radiusTo(onAnyDates[0], criteria), range: null };
+    }
+    const inReach = onAnyDates.filter(
+      (store) => kmToStore(criteria.origin, store) <= criteria.radiusKm,
+    );
+    return {
+      radiusKm: radiusTo(await this.db.one(nearestQuery(widest, 1)), criteria),
+      range: await this.#otherDates(inReach, criteria),
+    };
+  }
+
+  /** The closest dates on which any matching gear of these stores is free. */
+  async #otherDates(stores, criteria) {
+    const { range, now, keepable } = criteria;
+    const undated = { ...criteria, range: null };
+    const offers = [];
+    for (const { id } of stores) {
+      const matches = await this.db.rows(
+        matchesQuery(undated, id, ITEMS_ASKED),
+      );
+      if (matches.length === 0) continue;
+      const { store, items } = await loadGear(
+        this.db,
+        matches.map((match) => match.id),
+        now,
+      );
+      for (const item of items) {
+        const free = nearestFreeRanges({ store, items: [item] }, range, now);
+        offers.push(
+          ...free.filter(
+            ({ start }) => !keepable || !hasLaterOrder(item, start),
+          ),
+        );
+      }
+    }
+    const shift = ({ start, end }) =>
+      Math.abs(daysBetween(range.start, start)) +
+      Math.abs(daysBetween(range.end, end));
+    return offers.sort((a, b) => shift(a) - shift(b))[0] ?? null;
+  }
+}

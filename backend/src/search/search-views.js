@@ -1,0 +1,57 @@
+import { countDays } from '../rules/days';
+import { distanceKm } from '../rules/distance';
+import { rentFor, sum, withFee } from '../rules/prices';
+
+export const kmToStore = (origin, { publicLat, publicLng }) =>
+  distanceKm(origin, { lat: publicLat, lng: publicLng });
+
+const totalOf = (items, range) =>
+  range &&
+  withFee(sum(items, (item) => rentFor(item, countDays(range)))).totalCents;
+
+/** The cheapest item of each category asked for, and the categories that the store lacks. */
+function basketOf(items, { categories, range }) {
+  const cheapestOf = (category) =>
+    items.find((item) => item.category === category);
+  const chosen = categories.map(cheapestOf).filter(Boolean);
+  return {
+    itemIds: chosen.map(({ id }) => id),
+    pricePerDayCents: sum(chosen, (item) => item.pricePerDayCents),
+    totalCents: totalOf(chosen, range),
+    missing: categories.filter((category) => !cheapestOf(category)),
+  };
+}
+
+export const toPin = (
+  { id, name, publicLat, publicLng, ratingAvg, ratingCount, ownerId },
+  viewerId,
+) => ({
+  id,
+  name,
+  publicLat,
+  publicLng,
+  ratingAvg,
+  ratingCount,
+  isOwn: ownerId === viewerId,
+});
+
+export function toResult(store, criteria, viewerId) {
+  const { origin, range, categories } = criteria;
+  return {
+    ...toPin(store, viewerId),
+    city: store.city,
+    currency: store.currency,
+    distanceKm: Math.round(kmToStore(origin, store) * 100) / 100,
+    matchCount: store.matchCount,
+    items: store.items.map((item) => ({
+      id: item.id,
+      title: item.title,
+      photoUrl: item.photoUrl,
+      category: item.category,
+      pricePerDayCents: item.pricePerDayCents,
+      totalCents: totalOf([item], range),
+      keepable: item.keepable,
+    })),
+    basket: categories.length > 1 ? basketOf(store.items, criteria) : undefined,
+  };
+}

@@ -1,0 +1,84 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { Database } from '../common/database/database';
+import { readCursor, toPage } from '../common/paging';
+import { choice, decimal, flag, id, whole } from '../common/validation/fields';
+import { Limits } from '../rules/limits';
+import { toCriteria } from './criteria';
+import { Extra } from './dto/search.dto';
+import { HintsService } from './hints.service';
+import { toPin, toResult } from './search-views';
+import { nearestQuery, storesQuery } from './store-queries';
+
+const RANK = whole({
+  min: Number.MIN_SAFE_INTEGER,
+  max: Number.MAX_SAFE_INTEGER,
+});
+const CHORD = decimal({ min: 0, max: Limits.maxRadiusKm });
+
+function positionIn(cursor, sort) {
+  if (!cursor) return { partial: false, after: null };
+  const [, partial, rank, chord, storeId] = readCursor(
+    cursor,
+    choice([sort]),
+    flag,
+    RANK,
+    CHORD,
+    id,
+  );
+  return { partial, after: { rank, chord, id: storeId } };
+}
+
+@Injectable()
+@Dependencies(Database, Clock, HintsService)
+export class SearchService {
+  constructor(db, clock, hints) {
+    this.db = db;
+    this.clock = clock;
+    this.hints = hints;
+  }
+
+  async search(query, viewerId) {
+    const { cursor, limit, sort, include } = query;
+    const criteria = toCriteria(query, this.clock.now());
+    const stores = await this.#stores(criteria, {
+      ...positionIn(cursor, sort),
+      limit,
+    });
+    const page = toPage(
+      stores,
+      limit,
+      (store) => [sort, store.partial, store.rank, store.chord, store.id],
+      (store) => toResult(store, criteria, viewerId),
+    );
+    if (cursor) return page;
+
+    if (include.includes(Extra.PINS)) {
+      const pinned = page.nextCursor
+        ? await this.db.rows(nearestQuery(criteria, Limits.mapPins))
+        : stores;
+      page.pins = pinned.map((store) => toPin(store, viewerId));
+    }
+    if (include.includes(Extra.HINTS) && stores.length === 0) {
+      page.hints = await this.hints.find(criteria);
+    }
+    return page;
+  }
+
+  /** The stores that have every category asked for, and then those that have some. */
+  async #stores(criteria, position) {
+    const { partial, limit } = position;
+    const rows = await this.db.rows(storesQuery(criteria, position));
+    const stores = rows.map((row) => ({ ...row, partial }));
+    if (partial || criteria.categories.length < 2 || stores.length > limit)
+      return stores;
+    return [
+      ...stores,
+      ...(await this.#stores(criteria, {
+        partial: true,
+        after: null,
+        limit: limit - stores.length,
+      })),
+    ];
+  }
+}
