@@ -10,3 +10,13 @@ model Review {
 
   @@map("reviews")
 }
+
+model CommunityTotal {
+  subject          String
+  currency         String
+  completedRentals Int
+  savedCents       BigInt
+
+  @@id([subject, currency])
+  @@map("community_totals")
+}

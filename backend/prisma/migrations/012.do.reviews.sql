@@ -10,3 +10,12 @@ CREATE TABLE reviews (
   "createdAt" timestamptz NOT NULL
 );
 CREATE INDEX reviews_of_store ON reviews ("storeId", seq);
+
+-- Running sums over completed orders, for each family and each city.
+CREATE TABLE community_totals (
+  subject text NOT NULL,
+  currency text NOT NULL,
+  "completedRentals" integer NOT NULL,
+  "savedCents" bigint NOT NULL,
+  PRIMARY KEY (subject, currency)
+);

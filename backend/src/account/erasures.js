@@ -72,6 +72,8 @@ function orders(userId) {
 const opinions = (userId) => [
   sql`DELETE FROM trials WHERE "customerId" = ${userId}`,
   sql`DELETE FROM verdicts WHERE "customerId" = ${userId}`,
+  sql`DELETE FROM messages WHERE "senderId" = ${userId}`,
+  sql`DELETE FROM community_totals WHERE subject = ${userId}`,
   sql`
     UPDATE reviews SET "customerId" = NULL
     WHERE "orderId" IN (SELECT id FROM orders WHERE "customerId" = ${userId})`,

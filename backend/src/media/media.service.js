@@ -96,13 +96,21 @@ export class MediaService {
     }
   }
 
-  /** Lets these users open private photos too. */
+  /**
+   * Opens photos to these users and to nobody else, however they were uploaded.
+   * One that a listing or a profile shows stays public.
+   */
   async share(db, urls = [], userIds) {
     if (urls.length === 0) return;
     await db.run(sql`
-      UPDATE media
-      SET "viewerIds" = ARRAY(SELECT DISTINCT unnest("viewerIds" || ${userIds}::uuid[]))
-      WHERE id = ANY(${idsIn(urls)}::uuid[]) AND visibility = ${Visibility.PRIVATE}`);
+      UPDATE media m SET visibility = ${Visibility.PRIVATE},
+        "viewerIds" = ARRAY(SELECT DISTINCT unnest("viewerIds" || ${userIds}::uuid[]))
+      WHERE id = ANY(${idsIn(urls)}::uuid[])
+        AND NOT EXISTS (
+          SELECT FROM users WHERE id = m."ownerId" AND "photoUrl" = '/media/' || m.id)
+        AND NOT EXISTS (
+          SELECT FROM stores s JOIN items i ON i."storeId" = s.id
+          WHERE s."ownerId" = m."ownerId" AND '/media/' || m.id = ANY(i.photos))`);
   }
 
   /** Removes a user's photos, but for the addresses in `keep`. The files follow the commit. */

@@ -119,12 +119,7 @@ export class OrdersService {
         ? OrderAction.END_EARLY
         : command.action;
     const { needsGear, whenTaken } = TRANSITIONS[action];
-    if (input.photos?.length > 0) {
-      await this.media.assertOwned(tx, userId, input.photos, {
-        field: 'photos',
-        visibility: 'private',
-      });
-    }
+    await this.media.assertOwned(tx, userId, input.photos);
     const gear = needsGear && (await loadGear(tx, order.itemIds, draft.now));
 
     try {

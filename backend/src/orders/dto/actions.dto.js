@@ -42,7 +42,7 @@ export class EvidenceDto {
   @Photos({
     max: Limits.evidencePhotos,
     optional: true,
-    description: 'Private uploads.',
+    description: 'Your uploads. From now on only the two sides can open them.',
   })
   photos;
 }
@@ -59,7 +59,7 @@ export class ConditionPhotosDto {
   @Photos({
     min: 1,
     max: Limits.evidencePhotos,
-    description: 'Private uploads.',
+    description: 'Your uploads. From now on only the two sides can open them.',
   })
   photos;
 

@@ -1,5 +1,6 @@
 import { OrderAction } from '../../../rules/enums';
 import { CITIES } from '../cities';
+import { rateAll } from './opinions';
 
 // How many rentals each of a city's stores has behind it. The last ones are new.
 const RENTALS_BY_RANK = [4, 3, 2, 2, 1, 1, 1, 1, 1, 1];
@@ -44,5 +45,6 @@ export async function pastRentals(demo) {
     await demo.travelTo(first + 2);
     await everyOwner(OrderAction.RETURN);
     await demo.travelTo(first + 6);
+    await rateAll(demo, rentals, round);
   }
 }

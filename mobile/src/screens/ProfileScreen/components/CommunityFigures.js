@@ -45,7 +45,7 @@ function describeCity({ name, completedRentals, savings }) {
     return `No completed rentals in ${name} yet. Yours could be the first.`;
   const saved =
     savings.length > 0 ? ` and saved ${formatSavings(savings)}` : '';
-  return `Families in ${name} completed ${plural(completedRentals, 'rental')}${saved}.`;
+  return `In ${name}, families completed ${plural(completedRentals, 'rental')}${saved}.`;
 }
 
 function Figures({ family, city }) {
@@ -88,11 +88,14 @@ function Figures({ family, city }) {
         title="How these are counted"
         onClose={() => setExplaining(false)}
       >
-        <Text color="quiet">A rental counts once its order is completed.</Text>
+        <Text color="quiet">
+          A rental counts once its order is completed, for the city of its
+          store.
+        </Text>
         <Text color="quiet">
           A saving is the price of an item when new, as stated by its provider,
-          less what was paid for it. Items without a stated price add nothing,
-          and currencies are never mixed.
+          less its rent, the fee on that and any purchase. Items without a
+          stated price add nothing, and currencies are never mixed.
         </Text>
       </Sheet>
     </Panel>

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useOrder } from '../../../api/orders';
+import {
+  ItemThumbs,
+  OrderStatusChip,
+  orderTitle,
+} from '../../../components/orders';
+import { Panel, Stack, Text } from '../../../components/ui';
+import { formatRange } from '../../../utils/days';
+import { useStyles } from '../ConversationScreen.styles';
+
+export function OrderBanner({ orderId }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const order = useOrder(orderId).data;
+  if (!order) return null;
+
+  const dates = formatRange(order.start, order.end);
+  return (
+    <Panel
+      style={styles.banner}
+      label={`Order: ${orderTitle(order)}, ${dates}`}
+      onPress={() => navigation.navigate('Order', { orderId }, { pop: true })}
+    >
+      <Stack row>
+        <ItemThumbs items={order.items} size={40} />
+        <Stack grow gap={0}>
+          <Text variant="strong" numberOfLines={1}>
+            {orderTitle(order)}
+          </Text>
+          <Text variant="caption" color="quiet">
+            {dates}
+          </Text>
+        </Stack>
+        <OrderStatusChip order={order} />
+      </Stack>
+    </Panel>
+  );
+}
