@@ -12,7 +12,6 @@ import { endSession, startSession } from '../../src/state/session';
 configure({ asyncUtilTimeout: 60_000 });
 
 afterEach(async () => {
-  screen.unmount();
   await endSession();
   queryClient.clear();
 });
