@@ -24,7 +24,7 @@ const stores = randomStores(TODAY, 6, 60);
 
 beforeAll(async () => {
   await server.moveClockTo(NOW);
-  await saveStores(server.db, stores);
+  await server.db.transaction((tx) => saveStores(tx, stores));
 });
 
 const between = (min, max) => fc.noBias(fc.integer({ min, max }));

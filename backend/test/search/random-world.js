@@ -119,7 +119,9 @@ export function randomStores(today, seed, storesPerCentre) {
 const without = (key, { [key]: _, ...rest }) => rest;
 
 /** Writes rows directly: the API would refuse many of these states, or take minutes to reach them. */
-export async function saveStores(db, stores) {
+export async function saveStores(tx, stores) {
+  // No owners or orders stand behind these rows, so their references go unchecked.
+  await tx.run(sql`SET LOCAL session_replication_role = replica`);
   const createdAt = new Date().toISOString();
   function insert(table, rows) {
     const columns = raw(
@@ -127,17 +129,13 @@ export async function saveStores(db, stores) {
         .map((name) => `"${name}"`)
         .join(),
     );
-    return db.run(sql`INSERT INTO ${raw(table)} (${columns})
+    return tx.run(sql`INSERT INTO ${raw(table)} (${columns})
       SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${json(rows)})`);
   }
   const items = stores.flatMap(({ id, items: own }) =>
     own.map((item) => ({ ...item, storeId: id })),
   );
 
-  await insert(
-    'users',
-    stores.map(({ id }) => ({ id, displayName: 'Provider', createdAt })),
-  );
   await insert(
     'stores',
     stores.map((store) => ({

@@ -39,16 +39,6 @@ export function useStoreSearch(search) {
   });
 }
 
-/** A store's listed gear, priced and marked `free` for the range, if there is one. */
-export function useStoreGear(storeId, range) {
-  return usePagedQuery({
-    queryKey: ['search', 'gear', storeId, range],
-    path: `/stores/${storeId}/gear`,
-    params: range,
-    placeholderData: keepPreviousData,
-  });
-}
-
 /** A search result's items, each with what a tile needs of its store. */
 export function gearOf({ items, ...store }) {
   return items.map((item) => ({ ...item, currency: store.currency, store }));

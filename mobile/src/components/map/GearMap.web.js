@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { mapColors } from '../../theme/mapColors';
 
-const LeafletMap = lazy(() => import('./leaflet/LeafletMap'));
+const LeafletMap = lazy(() => import('./leaflet/LeafletMap.web'));
 
 export function GearMap(props) {
   const { land } = mapColors(useTheme());

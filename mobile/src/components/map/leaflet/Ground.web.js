@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useTheme } from '../../../theme';
 import { mapColors } from '../../../theme/mapColors';
 import { lngNear } from '../geometry';
-import { useLayer } from './useLeaflet';
+import { useLayer } from './useLeaflet.web';
 
 const PEOPLE_PER_KM2 = 6000;
 const GRID_PX = 64;

@@ -2,11 +2,11 @@ import 'leaflet/dist/leaflet.css';
 import { useImperativeHandle } from 'react';
 import { useTownsAround } from '../../../api/places';
 import { MapPin, OriginDot } from '../MapPin';
-import { Ground } from './Ground';
-import { LeafletMarker } from './LeafletMarker';
-import { Rings } from './Rings';
-import { TownLabels } from './TownLabels';
-import { useLeaflet } from './useLeaflet';
+import { Ground } from './Ground.web';
+import { LeafletMarker } from './LeafletMarker.web';
+import { Rings } from './Rings.web';
+import { TownLabels } from './TownLabels.web';
+import { useLeaflet } from './useLeaflet.web';
 
 const FILL = {
   position: 'absolute',

@@ -4,8 +4,8 @@ import { useTheme } from '../../../theme';
 import { mapColors } from '../../../theme/mapColors';
 import { Text } from '../../ui';
 import { KM_PER_DEGREE, kmPerPixel, lngNear } from '../geometry';
-import { LeafletMarker } from './LeafletMarker';
-import { useLayer } from './useLeaflet';
+import { LeafletMarker } from './LeafletMarker.web';
+import { useLayer } from './useLeaflet.web';
 
 const RINGS_KM = [0.5, 1, 2, 5, 10, 20, 50];
 const SMALLEST_RING_PX = 60;

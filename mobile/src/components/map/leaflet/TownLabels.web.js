@@ -3,7 +3,7 @@ import { useTheme } from '../../../theme';
 import { mapColors } from '../../../theme/mapColors';
 import { Text } from '../../ui';
 import { lngNear } from '../geometry';
-import { LeafletMarker } from './LeafletMarker';
+import { LeafletMarker } from './LeafletMarker.web';
 
 const CITY_POPULATION = 400_000;
 // A name that would lie under a pin may step aside by these many pixels.

@@ -1,0 +1,127 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { gearOf } from '../../../api/search';
+import { GearShelf } from '../../../components/gear/GearShelf';
+import { GearPhoto, GearPrice } from '../../../components/gear/GearTile';
+import { gearLabel } from '../../../components/gear/gearPrice';
+import {
+  Divider,
+  Icon,
+  Rating,
+  Stack,
+  StatusChip,
+  Tappable,
+  Text,
+} from '../../../components/ui';
+import { makeStyles, useTheme } from '../../../theme';
+import { categories } from '../../../utils/labels';
+import { formatDistance } from '../../../utils/text';
+import { useOpenResult } from '../useOpenResult';
+import { BasketOffer } from './BasketOffer';
+
+const categoryOf = (item) => categories[item.category].label;
+
+function OnlyMatch({ item, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable label={gearLabel(item)} onPress={onPress} style={styles.only}>
+      <View style={styles.onlyPhoto}>
+        <GearPhoto item={item} style={styles.photo} />
+      </View>
+      <Stack grow gap={1}>
+        <Text variant="overline" color="quiet">
+          {categoryOf(item)}
+        </Text>
+        <Text variant="strong" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <GearPrice item={item} variant="header" />
+      </Stack>
+    </Tappable>
+  );
+}
+
+export const StoreCard = memo(function StoreCard({ store }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { openItem, openStore } = useOpenResult();
+  const gear = gearOf(store);
+  const more = store.matchCount - gear.length;
+  const facts = [
+    formatDistance(store.distanceKm),
+    store.city,
+    more > 0 && `${more} more`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View style={styles.card}>
+      {gear.length === 1 ? (
+        <OnlyMatch item={gear[0]} onPress={() => openItem(gear[0])} />
+      ) : (
+        // The list recycles its cards, and a shelf must not keep another store's scroll position.
+        <GearShelf
+          key={store.id}
+          items={gear}
+          inset={space(3)}
+          captionOf={() => null}
+          onOpen={openItem}
+        />
+      )}
+      {store.basket && <BasketOffer store={store} style={styles.inset} />}
+      <View style={styles.inset}>
+        <Divider />
+        <Tappable
+          label={`${store.name}, ${store.isOwn ? 'your store, ' : ''}${facts}`}
+          onPress={() => openStore(store)}
+          style={styles.store}
+        >
+          <Stack grow gap={0}>
+            <Text variant="strong" numberOfLines={1}>
+              {store.name}
+            </Text>
+            <Text variant="caption" color="quiet" numberOfLines={1}>
+              {facts}
+            </Text>
+          </Stack>
+          <View>
+            {store.isOwn ? (
+              <StatusChip tone="info" label="Your store" />
+            ) : (
+              <Rating average={store.ratingAvg} count={store.ratingCount} />
+            )}
+          </View>
+          <Icon name="chevron-forward" size={18} color="quiet" />
+        </Tappable>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: {
+    gap: space(3),
+    paddingTop: space(3),
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+  inset: { paddingHorizontal: space(3) },
+  only: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(3),
+    paddingHorizontal: space(3),
+  },
+  onlyPhoto: { width: 140, maxWidth: '45%' },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.button },
+  store: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(2),
+  },
+}));
