@@ -31,7 +31,6 @@ test('acceptance check 10: a rating updates the store, and a second one is refus
   await family.tap(/4 stars/);
   await family.fill('Comment (optional)', 'Clean and easy to fold.');
   await family.checkAccess();
-  await family.screenshot('rate');
   await family.tap('Send review');
   await family.see('Your review helps');
 
@@ -59,18 +58,17 @@ test('acceptance check 11: a message written offline is pending, then delivered 
   await say(family, 'Is there a lift?');
   await say(family, 'We have twins.');
   await family.see('Pending');
-  await family.screenshot('chat-pending');
   await family.setOffline(false);
   await family.gone('Pending');
 
-  await store.screenshot('chats');
-  await store.tap(/2 unread, We have twins/);
+  await store.see('We have twins.');
+  await store.checkAccess();
+  await store.tap(/We have twins.*2 unread/);
   await store.see('Is there a lift?');
   await store.see('Travel cot');
   await say(store, 'Yes, a wide one.');
   await family.see('Yes, a wide one.');
   await store.checkAccess();
-  await store.screenshot('chat');
   expect(await textsOf(provider)).toEqual([
     'Is there a lift?',
     'We have twins.',

@@ -19,7 +19,7 @@ export function ConversationCard({ conversation }) {
 
   return (
     <Panel
-      label={[title, unread, preview, when].filter(Boolean).join(', ')}
+      label={[title, preview, when, unread].filter(Boolean).join(', ')}
       onPress={() =>
         navigation.navigate('Conversation', { conversationId: id })
       }

@@ -19,7 +19,6 @@ export function OrderBanner({ orderId }) {
   return (
     <Panel
       style={styles.banner}
-      label={`Order: ${orderTitle(order)}, ${dates}`}
       onPress={() => navigation.navigate('Order', { orderId }, { pop: true })}
     >
       <Stack row>
