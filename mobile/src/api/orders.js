@@ -9,6 +9,7 @@ import { postOnce, useWrite } from './writes';
 const FOLLOWS_ORDERS = [
   'orders',
   'availability',
+  'quote',
   'items',
   'search',
   'stores',

@@ -49,8 +49,8 @@ export function PriceBar({ rental, idle, children }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  bar: { justifyContent: 'flex-end', rowGap: space(2) },
+const useStyles = makeStyles(() => ({
+  bar: { justifyContent: 'flex-end' },
   price: { flexGrow: 1, flexBasis: 120 },
   unit: { fontWeight: '400' },
 }));

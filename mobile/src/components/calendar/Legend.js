@@ -6,7 +6,7 @@ import { Stack, Text } from '../ui';
 export function Legend({ entries, style }) {
   const styles = useStyles();
   return (
-    <Stack row wrap style={[styles.legend, style]}>
+    <View style={[styles.legend, style]}>
       {entries.map(({ label, swatch, struck }) => (
         <Stack key={label} row gap={1.5}>
           {struck ? (
@@ -26,12 +26,17 @@ export function Legend({ entries, style }) {
           </Text>
         </Stack>
       ))}
-    </Stack>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  legend: { rowGap: space(1), columnGap: space(4) },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space(1),
+    columnGap: space(4),
+  },
   swatch: { width: 18, height: 12, borderRadius: 6 },
   struck: { textDecorationLine: 'line-through' },
 }));

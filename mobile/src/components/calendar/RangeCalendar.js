@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { makeStyles, useTheme } from '../../theme';
 import { countDays, formatDay, shiftDay } from '../../utils/days';
 import { plural } from '../../utils/text';
 import { Button, Chip, Panel, Stack, Text } from '../ui';
+import { RevealContext } from '../ui/RevealingScroll';
 import { Legend } from './Legend';
 import { anchorOf, markDay, tapEnds } from './markDay';
 import { MonthGrid } from './MonthGrid';
@@ -68,9 +69,17 @@ export function RangeCalendar({
   }
   // The last choice that could not be followed: a range, or a first day with no end.
   const [refused, setRefused] = useState(null);
+  const top = useRef(null);
+  const reveal = useContext(RevealContext);
+  // The reason appears under the month, which may be off the screen.
+  useEffect(() => {
+    if (refused) reveal(top.current);
+  }, [refused, reveal]);
 
   // The given dates are checked too: they may come from a search, or have been taken since.
-  const { start, end } = refused ?? value ?? {};
+  const overdue = calendar.items.some((item) => item.overdue);
+  const { start, end } = refused ??
+    value ?? { start: overdue && calendar.firstStart };
   const refusal = useMemo(() => {
     const obstacle =
       start &&
@@ -143,9 +152,9 @@ export function RangeCalendar({
   ];
 
   return (
-    <Stack gap={2}>
+    <Stack ref={top} collapsable={false} gap={2}>
       {shortcuts && (
-        <Stack row wrap gap={0} style={styles.shortcuts}>
+        <Stack row wrap gap={2}>
           {SHORTCUTS.filter(({ days }) => days >= calendar.minDays).map(
             ({ label, days }) => (
               <Chip
@@ -199,7 +208,6 @@ export function RangeCalendar({
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  shortcuts: { columnGap: space(2) },
   month: { padding: space(1) },
   legend: { padding: space(3), paddingTop: space(2) },
   status: { minHeight: 48, paddingLeft: space(4), paddingRight: space(2) },

@@ -9,7 +9,7 @@ export function Refusal({ title, message, alternatives, onChoose }) {
         {message}
       </Notice>
       {alternatives.length > 0 && (
-        <Stack row wrap gap={0} style={{ columnGap: 8 }}>
+        <Stack row wrap gap={2}>
           <Text variant="caption" color="quiet">
             Free instead
           </Text>

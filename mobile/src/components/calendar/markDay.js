@@ -1,4 +1,3 @@
-import { Obstacle } from '../../generated/enums';
 import { formatDayLong } from '../../utils/days';
 import { nameObstacle } from './obstacleText';
 import {
@@ -39,6 +38,7 @@ export function markDay(day, { calendar, value, highlights }) {
   const selected = Boolean(chosen) && contains(chosen, day);
   const highlight = highlights.find((range) => contains(range, day));
   const band = selected ? chosen : highlight;
+  const liesBeyond = !taken && calendar.taken.includes(obstacle);
 
   const label = [
     formatDayLong(day),
@@ -47,9 +47,7 @@ export function markDay(day, { calendar, value, highlights }) {
     highlight?.label.toLowerCase(),
     obstacle &&
       (taken || !selected) &&
-      (obstacle.reason === Obstacle.BOOKED && !taken
-        ? 'booked days in between'
-        : nameObstacle(obstacle)),
+      (liesBeyond ? 'taken days in between' : nameObstacle(obstacle)),
   ];
   return {
     day,

@@ -1,6 +1,6 @@
 import { makeStyles } from '../../theme';
 
-const PHOTO_HEIGHT = 320;
+export const PHOTO_HEIGHT = 320;
 
 export const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
   fill: { flex: 1 },
@@ -17,11 +17,24 @@ export const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
   },
   controls: {
     position: 'absolute',
-    left: space(4),
-    right: space(4),
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: space(4),
+    paddingBottom: space(2),
     pointerEvents: 'box-none',
   },
-  controlsGap: { flex: 1, pointerEvents: 'none' },
+  solidControls: {
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+    pointerEvents: 'auto',
+  },
+  controlsTitle: {
+    flex: 1,
+    paddingHorizontal: space(1),
+    pointerEvents: 'none',
+  },
   body: { paddingHorizontal: gutter, gap: space(4) },
   // Above its section, so that the floating buttons do not cover what is scrolled to.
   anchor: { position: 'absolute', top: -space(20) },

@@ -17,7 +17,6 @@ import {
 import { OrderAction, OrderStatus } from '../../../generated/enums';
 import { Limits } from '../../../generated/limits';
 import { formatRange, shiftDay } from '../../../utils/days';
-import { useStyles } from '../ChangeDatesScreen.styles';
 import { Difference } from './Difference';
 
 const WAYS = [
@@ -57,7 +56,6 @@ function explainRules(order, calendar) {
 }
 
 export function DatesEditor({ order, calendar: offered }) {
-  const styles = useStyles();
   const goBack = useGoBack();
   const act = useOrderAction(order.id);
   const current = { start: order.start, end: order.end };
@@ -138,7 +136,7 @@ export function DatesEditor({ order, calendar: offered }) {
       )}
       <Stack gap={2}>
         {calendar.startFixed && extensions.length > 0 && (
-          <Stack row wrap gap={0} style={styles.chips}>
+          <Stack row wrap gap={2}>
             {extensions.map(({ label, ...extension }) => (
               <Chip
                 key={label}

@@ -14,7 +14,7 @@ import { ItemStatus, StoreStatus } from '../../../generated/enums';
 import { addToBasket, useBasket } from '../../../state/basket';
 import { formatMoneyShort } from '../../../utils/money';
 import { plural } from '../../../utils/text';
-import { useStyles } from '../ItemScreen.styles';
+import { PHOTO_HEIGHT, useStyles } from '../ItemScreen.styles';
 import { Controls } from './Controls';
 import { Facts } from './Facts';
 import { Gallery } from './Gallery';
@@ -56,6 +56,7 @@ export function ItemDetail({ item, dates, trialId }) {
   const navigation = useNavigation();
   const datesAnchor = useRef(null);
   const [range, setRange] = useState(dates);
+  const [pastPhoto, setPastPhoto] = useState(false);
   const obstacle = whyNotBookable(item);
   const rental = useRental([item.id], range, { enabled: !obstacle });
   const inBasket = useBasket((basket) => basket.itemIds.includes(item.id));
@@ -91,7 +92,14 @@ export function ItemDetail({ item, dates, trialId }) {
 
   return (
     <Screen header={false} scroll={false} padded={false}>
-      <ScreenScroll padded={false} aboveBar>
+      <ScreenScroll
+        padded={false}
+        aboveBar
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setPastPhoto(nativeEvent.contentOffset.y > PHOTO_HEIGHT / 2)
+        }
+      >
         <Gallery photos={item.photos} />
         <View style={styles.body}>
           <Summary item={item} />
@@ -125,7 +133,7 @@ export function ItemDetail({ item, dates, trialId }) {
           )}
         </View>
       </ScreenScroll>
-      <Controls item={item} dates={chosen} />
+      <Controls item={item} dates={chosen} solid={pastPhoto} />
       <BottomBar>
         {obstacle ? (
           <Stack row>

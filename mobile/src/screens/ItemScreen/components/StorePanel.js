@@ -23,7 +23,7 @@ export function StorePanel({ store, dates }) {
     <Panel>
       <Stack row>
         <Tappable
-          label={`Open the store ${store.name}`}
+          accessibilityHint="Opens the store"
           onPress={openStore}
           style={styles.fill}
         >

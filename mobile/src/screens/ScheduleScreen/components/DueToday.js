@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Panel, Row, Section, StatusChip } from '../../../components/ui';
 import { NextStep, PickupWindow } from '../../../generated/enums';
 import { formatDay } from '../../../utils/days';
@@ -53,8 +54,12 @@ export function DueToday({ today, due }) {
               key={order.orderId}
               title={title}
               subtitle={subtitle}
-              label={`${label}: ${title}, ${subtitle}`}
-              trailing={<StatusChip label={label} tone={tone} />}
+              label={`${title}, ${subtitle}, ${label}`}
+              trailing={
+                <View>
+                  <StatusChip label={label} tone={tone} />
+                </View>
+              }
               onPress={() =>
                 navigation.navigate('Order', { orderId: order.orderId })
               }

@@ -90,7 +90,7 @@ export function ItemWeeks({ item, period }) {
   return (
     <Panel style={styles.card}>
       <Tappable
-        label={`Calendar of ${item.title}`}
+        accessibilityHint="Opens its calendar"
         onPress={openCalendar}
         style={styles.item}
       >

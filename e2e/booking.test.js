@@ -1,0 +1,330 @@
+import { ok } from '../backend/test/support/caller';
+import { useMarketplace } from './support';
+import { dayName, pay, tapDays } from './support/calendar';
+
+// The server runs in a zone that no phone or store here shares.
+const market = useMarketplace({
+  demo: false,
+  env: { TZ: 'America/Sao_Paulo' },
+});
+
+const june = (first, last) => ({
+  start: `2031-06-${first}`,
+  end: `2031-06-${last}`,
+});
+
+let provider;
+let customer;
+
+// Monday noon in Berlin; already Tuesday on Kiritimati.
+beforeAll(() => market.moveClockTo('2031-06-02T10:30:00Z'));
+
+beforeEach(async () => {
+  provider = await market.openStore();
+  customer = await market.signIn();
+});
+
+const openItem = (item, query = '', options) =>
+  market.openApp({
+    as: customer,
+    path: `items/${item.id}${query}`,
+    ...options,
+  });
+
+const openCheckout = (item, { start, end }, options) =>
+  market.openApp({
+    as: customer,
+    path: `checkout/${item.id}/${start}/${end}`,
+    ...options,
+  });
+
+const ordersOf = async (caller) =>
+  (await ok(caller.get('/orders', { role: 'customer', tab: 'upcoming' })))
+    .results;
+
+async function bookedByAnother(item, range) {
+  await market.act(
+    provider,
+    await market.book(await market.signIn(), item, range),
+    'accept',
+  );
+}
+
+test('acceptance check 5: 3 days at 5.00 total 16.50, with the deposit shown apart', async () => {
+  const app = await openItem(await market.listItem(provider));
+  await app.see('Safety, as stated by the provider');
+  await app.tap('Choose dates');
+  await tapDays(app, '10 June', '12 June');
+  await app.see('€16.50 total');
+  await app.checkAccess();
+
+  await app.tap('Book');
+  await app.see('Cancel free until Sun 8 Jun, 09:00 store time');
+  for (const text of [
+    '€15.00',
+    '€1.50',
+    '€20.00',
+    'A hold on the card, not a charge',
+    'Please wash the sheet.',
+  ])
+    await app.see(text);
+  await app.checkAccess();
+  await pay(app);
+
+  expect(await ordersOf(customer)).toMatchObject([
+    {
+      ...june(10, 12),
+      status: 'requested',
+      totalCents: 1650,
+      depositCents: 2000,
+    },
+  ]);
+  expect(await market.ledger(customer)).toMatchObject({
+    chargedCents: 0,
+    heldCents: 1650,
+  });
+});
+
+describe('the calendar', () => {
+  test.each(['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritimati'])(
+    'books the day that was tapped on a phone in %s',
+    async (timezoneId) => {
+      const app = await openItem(await market.listItem(provider), '', {
+        timezoneId,
+      });
+      await app.tap(dayName('2 June', 'today'));
+      await tapDays(app, '30 June');
+      await app.tap('Book');
+      await app.see('Mon 2 Jun – Mon 30 Jun');
+      await app.see('You cannot cancel this rental');
+      await pay(app);
+      expect(await ordersOf(customer)).toMatchObject([june('02', 30)]);
+    },
+  );
+
+  test('dims the ends that cannot work, says why and offers free days', async () => {
+    const item = await market.listItem(provider, {
+      minDays: 3,
+      turnaroundDays: 1,
+    });
+    await bookedByAnother(item, june(16, 18));
+    await ok(provider.patch(`/stores/${provider.store.id}`, { noticeDays: 2 }));
+    const app = await openItem(item, '', { theme: 'light' });
+
+    await app.tap(dayName('3 June', 'too little notice'));
+    await app.see('The first possible day is Wed 4 Jun');
+    await app.tap(dayName('19 June', 'turnaround'));
+    await app.see('being cleaned between rentals 19 Jun');
+    await tapDays(app, '11 June');
+    await app.tap(dayName('12 June', 'under the minimum days'));
+    await app.see('The minimum rental is 3 days.');
+    await app.tap(dayName('20 June', 'taken days in between'));
+    await app.checkAccess();
+    await app.tap('5–14 Jun');
+    await app.see('€55.00 total');
+  });
+
+  test("stops at a car seat's expiry", async () => {
+    const seat = await market.listItem(provider, {
+      title: 'Car seat',
+      category: 'car_seat',
+      expiresOn: '2031-06-20',
+      noCrashConfirmed: true,
+    });
+    const app = await openItem(seat);
+    await tapDays(app, '18 June', '21 June');
+    await app.see('Car seat expires on 20 Jun 2031');
+  });
+
+  test('opens on the given dates, explains the weekly price and offers days that cost nothing', async () => {
+    const item = await market.listItem(provider, { pricePerWeekCents: 2500 });
+    const app = await openItem(item, '?start=2031-08-04&end=2031-08-09');
+    for (const text of [
+      'August 2031',
+      'Priced as 1 week',
+      'You save €5.00',
+      '7 days cost the same',
+    ])
+      await app.see(text);
+    await app.tap('Add 1 day for free');
+    await app.see('4–10 Aug · 7 days');
+    await app.tap('2 weeks');
+    await app.see('€55.00 total');
+  });
+});
+
+test.each([
+  ['yen', { lat: 35.68, lng: 139.69 }, 755, /¥2,492 total/, 2492],
+  ['dinars', { lat: 29.37, lng: 47.98 }, 1255, /KWD\s4\.142 total/, 4142],
+])(
+  'a store in %s shows and holds the right amount',
+  async (_, place, pricePerDayCents, shown, heldCents) => {
+    provider = await market.openStore(place);
+    const app = await openItem(
+      await market.listItem(provider, { pricePerDayCents }),
+      '?start=2031-06-10&end=2031-06-12',
+    );
+    await app.see(shown);
+    await app.tap('Book');
+    await pay(app);
+    expect(await market.ledger(customer)).toMatchObject({ heldCents });
+  },
+);
+
+test("one's own item cannot be booked", async () => {
+  const app = await openItem(await market.listItem(provider), '', {
+    as: provider,
+  });
+  await app.see('This is your own item');
+  expect(await app.control('Book').count()).toBe(0);
+});
+
+test("a basket takes the store's other free gear, on one calendar, in one order", async () => {
+  const cot = await market.listItem(provider);
+  const bath = await market.listItem(provider, {
+    title: 'Baby bath',
+    pricePerDayCents: 200,
+    depositCents: 500,
+  });
+  await bookedByAnother(
+    await market.listItem(provider, { title: 'Stair gate' }),
+    june(10, 10),
+  );
+  await bookedByAnother(bath, june(20, 21));
+
+  const app = await openItem(cot, '?start=2031-06-10&end=2031-06-12');
+  await app.see('Also free 10–12 Jun');
+  expect(await app.text('Stair gate').count()).toBe(0);
+  await app.tap('Add Baby bath to the basket');
+  await app.see('€23.10 total');
+  await app.tap(dayName('20 June', 'booked'));
+  await app.see('Baby bath is booked 20–21 Jun');
+  await app.checkAccess();
+  await app.tap('Book');
+  await pay(app);
+
+  expect(await ordersOf(customer)).toMatchObject([
+    { itemIds: [cot.id, bath.id], totalCents: 2310, depositCents: 2500 },
+  ]);
+  await app.goto('basket');
+  await app.see('Your basket is empty');
+});
+
+describe('checkout', () => {
+  const NOTE = 'Note to the provider (optional)';
+
+  test('delivers to a pin inside the radius, with a time and a note', async () => {
+    const item = await market.listItem(provider, {
+      deliveryOffered: true,
+      deliveryFeeCents: 700,
+    });
+    const app = await openCheckout(item, june(10, 12), {
+      geolocation: { latitude: 52.53, longitude: 13.41 },
+    });
+    await app.tap('Have it delivered');
+    await app.tap(/^Continue to payment/);
+    await app.see('Enter the address to deliver to.');
+
+    await app.tap('Go to a city');
+    await app.fill(/city/i, 'Potsdam');
+    await app.tap(/^Potsdam/);
+    await app.see('the store delivers within 10 km');
+    await app.tap('Go to my location');
+    await app.see('Continue to payment · €23.50');
+    await app.fill('Delivery address', 'Hotel Lindenhof, room 12');
+    await app.tap('Evening');
+    await app.fill(NOTE, 'We land at six.');
+    await app.checkAccess();
+
+    expect(await ok(customer.get(`/orders/${await pay(app)}`))).toMatchObject({
+      totalCents: 2350,
+      delivery: { address: 'Hotel Lindenhof, room 12', lat: 52.53 },
+      pickupWindow: 'evening',
+      note: 'We land at six.',
+    });
+  });
+
+  test('a declined card makes no order, and another can be chosen', async () => {
+    const app = await openCheckout(
+      await market.listItem(provider),
+      june(10, 12),
+    );
+    await app.tap(/^Continue to payment ·/);
+    await app.see('This card is kept for this order’s later holds and charges');
+    await app.tap(/^Card/);
+    await app.tap('Test card that is declined');
+    await app.tap('Send request');
+    await app.see(/was declined/);
+    expect(await ordersOf(customer)).toEqual([]);
+
+    await app.tap(/^Card/);
+    await app.tap('Test card that works');
+    await app.tap('Send request');
+    await app.see('Request sent');
+  });
+
+  test('says when the price or the days have changed, and keeps what was entered', async () => {
+    const item = await market.listItem(provider);
+    const app = await openCheckout(item, june(10, 12));
+    await app.fill(NOTE, 'For our twins.');
+
+    await app.tap(/^Continue to payment ·/);
+    await ok(provider.patch(`/items/${item.id}`, { pricePerDayCents: 600 }));
+    await app.tap('Send request');
+    await app.see('The total was €16.50 and is now €19.80.');
+
+    await app.tap(/^Continue to payment ·/);
+    await bookedByAnother(item, june(12, 14));
+    await app.tap('Send request');
+    await app.see('This cannot be booked as it is');
+    expect(await market.ledger(customer)).toMatchObject({ heldCents: 0 });
+
+    await app.tap('9–11 Jun');
+    await pay(app);
+    expect(await ordersOf(customer)).toMatchObject([
+      { ...june('09', 11), totalCents: 1980, note: 'For our twins.' },
+    ]);
+  });
+
+  test.each(['payments/intent', 'orders'])(
+    'a lost answer to /%s and a relaunch give one order and one hold',
+    async (route) => {
+      const app = await openCheckout(
+        await market.listItem(provider),
+        june(10, 12),
+      );
+      await app.fill(NOTE, 'Second floor.');
+      await app.page.route(
+        `${market.url}/${route}`,
+        (call) => call.fetch().then(() => call.abort()),
+        { times: 1 },
+      );
+      await app.tap(/^Continue to payment ·/);
+      await app.tap('Send request');
+      await app.see('The server cannot be reached');
+
+      await app.page.reload();
+      if (route === 'orders') {
+        await app.tap('Finish my request');
+        await app.see('Request sent');
+      } else {
+        await pay(app);
+      }
+      expect(await ordersOf(customer)).toMatchObject([
+        { note: 'Second floor.' },
+      ]);
+      expect(await market.ledger(customer)).toMatchObject({ heldCents: 1650 });
+    },
+  );
+
+  test('is disabled offline', async () => {
+    const app = await openCheckout(
+      await market.listItem(provider),
+      june(10, 12),
+    );
+    await app.see('Continue to payment · €16.50');
+    await app.setOffline(true);
+    await app.see(/offline/i);
+    expect(await app.control(/^Continue to payment/).isDisabled()).toBe(true);
+  });
+});
