@@ -69,10 +69,17 @@ function orders(userId) {
   ];
 }
 
+// The other side keeps its own messages, and has none left to read.
+const chat = (userId) => [
+  sql`
+    UPDATE conversations SET "customerUnread" = 0, "providerUnread" = 0
+    WHERE "customerId" = ${userId} OR "providerId" = ${userId}`,
+  sql`DELETE FROM messages WHERE "senderId" = ${userId}`,
+];
+
 const opinions = (userId) => [
   sql`DELETE FROM trials WHERE "customerId" = ${userId}`,
   sql`DELETE FROM verdicts WHERE "customerId" = ${userId}`,
-  sql`DELETE FROM messages WHERE "senderId" = ${userId}`,
   sql`DELETE FROM community_totals WHERE subject = ${userId}`,
   sql`
     UPDATE reviews SET "customerId" = NULL
@@ -83,5 +90,6 @@ export const erasuresOf = (userId, now) => [
   ...profile(userId, now),
   ...store(userId),
   ...orders(userId),
+  ...chat(userId),
   ...opinions(userId),
 ];

@@ -24,6 +24,10 @@ function throwUnreadable() {
   );
 }
 
+// An interlaced PNG decodes whole, at up to eight bytes a pixel. No camera makes one.
+const maxPixelsOf = ({ format, isProgressive }) =>
+  format === 'png' && isProgressive ? HUGE_PIXELS : Limits.photoPixels;
+
 const shrink = (image, edge, quality) =>
   image
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
@@ -34,13 +38,12 @@ const shrink = (image, edge, quality) =>
 export async function renderPhoto(source) {
   // Phones write JPEGs with harmless faults, which the default would refuse.
   const image = sharp(source, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwUnreadable);
-  const pixels = width * height;
-  if (pixels > Limits.photoPixels) {
+  const metadata = await image.metadata().catch(throwUnreadable);
+  const pixels = metadata.width * metadata.height;
+  const maxPixels = maxPixelsOf(metadata);
+  if (pixels > maxPixels) {
     throw invalid(
-      {
-        file: `Use a photo of at most ${Limits.photoPixels / 1e6} megapixels.`,
-      },
+      { file: `Use a photo of at most ${maxPixels / 1e6} megapixels.` },
       'photo_too_large',
     );
   }

@@ -130,6 +130,50 @@ test("a family's words, address and photos go, and the provider's record stays w
   ]);
 });
 
+test("a review stays without its author, and a chat keeps only the other side's words", async () => {
+  const scene = await Scene.returned(server);
+  const { family, provider, order } = scene;
+  await server.passHours(73);
+  await ok(
+    family.post('/reviews', {
+      orderId: order.id,
+      stars: 4,
+      comment: 'Spotless',
+    }),
+  );
+  const { id: conversationId } = await ok(
+    family.post('/conversations', { orderId: order.id }),
+  );
+  for (const [sender, text] of [
+    [provider, 'All fine?'],
+    [family, 'Numbat slept well'],
+  ]) {
+    const socket = await openSocket(server, sender);
+    socket.send('message', { conversationId, clientId: order.id, text });
+    await socket.next('ack');
+    await socket.close();
+  }
+
+  await deleteAccount(family);
+
+  expect(await tablesHolding('Numbat')).toEqual([]);
+  const reviews = await ok(provider.get(`/stores/${order.storeId}/reviews`));
+  expect(reviews.results).toMatchObject([{ stars: 4, comment: 'Spotless' }]);
+  expect(
+    await server.db.prisma.review.count({ where: { customerId: family.id } }),
+  ).toBe(0);
+  expect(await ok(provider.get('/conversations'))).toMatchObject({
+    results: [
+      {
+        title: 'Former member',
+        closed: true,
+        lastMessage: { text: 'All fine?' },
+      },
+    ],
+    unreadCount: 0,
+  });
+});
+
 test("a provider's store and items go, and the family's order keeps its cover", async () => {
   const mark = 'Wombat';
   const scene = await Scene.requested(server, {

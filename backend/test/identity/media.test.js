@@ -166,6 +166,12 @@ describe('a refused upload says why and leaves nothing', () => {
       400,
       /65 megapixels/,
     ],
+    [
+      'a huge interlaced PNG',
+      () => canvas(4100, 4100).png({ progressive: true }).toBuffer(),
+      400,
+      /16 megapixels/,
+    ],
     ['too many bytes', () => Buffer.alloc(Limits.photoBytes + 1), 413, /30 MB/],
   ])('%s', async (_, make, status, message) => {
     const before = await photoCount();

@@ -22,6 +22,13 @@ export class Connection {
   constructor(socket) {
     this.socket = socket;
     socket.on('pong', () => (this.#answeredPing = true));
+    // Pings are answered automatically, and those answers can pile up too.
+    socket.on('ping', () => this.#dropIfNotReading());
+  }
+
+  // The client refetches what it missed when it reconnects.
+  #dropIfNotReading() {
+    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
   }
 
   get isOpen() {
@@ -29,8 +36,7 @@ export class Connection {
   }
 
   send(event, data) {
-    // A client that does not read is cut off. It refetches when it reconnects.
-    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
+    this.#dropIfNotReading();
     if (this.isOpen) this.socket.send(JSON.stringify({ event, data }));
   }
 
