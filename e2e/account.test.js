@@ -50,7 +50,7 @@ const waitUntilSaved = (app, text) =>
   );
 
 async function signInAs(app, name) {
-  await app.tap('New account');
+  await app.tap(/^New account/);
   await app.fill('Account name', name);
   await app.tap('Continue');
 }
@@ -152,7 +152,7 @@ test('a banner opens its order, unless banners are switched off', async () => {
   await connected;
 
   await market.act(provider, first, 'accept');
-  await app.page.getByRole('alert').getByRole('button').click();
+  await app.page.getByRole('alert').getByRole('button').first().click();
   await app.page.waitForURL(`**/orders/${first.id}`);
 
   await app.tap('Back');
@@ -239,7 +239,7 @@ test('the sandbox panel moves the clock and shows the card', async () => {
     await market.days(5, 7),
   );
   const app = await market.openApp({ as: caller, path: 'profile' });
-  await app.tap('Sandbox');
+  await app.tap(/^Sandbox/);
   await app.see('€16.50');
   await app.checkAccess();
   await app.tap('+3 days');

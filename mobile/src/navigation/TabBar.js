@@ -38,7 +38,6 @@ function Tab({ tab: { label, icon, useBadge = noBadge }, isActive, onPress }) {
           size={22}
           color={color}
         />
-        <Badge count={count} style={styles.badge} />
       </View>
       <Text
         color={color}
@@ -48,6 +47,7 @@ function Tab({ tab: { label, icon, useBadge = noBadge }, isActive, onPress }) {
       >
         {label}
       </Text>
+      <Badge count={count} style={styles.badge} />
     </Tappable>
   );
 }
@@ -103,6 +103,6 @@ const useStyles = makeStyles(({ colors, radius, shadow, tabBar }) => ({
     justifyContent: 'center',
   },
   activeIcon: { backgroundColor: colors.wash },
-  badge: { position: 'absolute', top: -3, left: 28 },
+  badge: { position: 'absolute', top: 7, left: '50%', marginLeft: 5 },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
 }));

@@ -5,6 +5,7 @@ import { hideToast, useToast } from '../../state/toasts';
 import { makeStyles, useTheme } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { DropIn } from './motion';
 import { TONE_ICONS } from './Notice';
 import { Stack } from './Stack';
@@ -69,6 +70,15 @@ export function ToastView() {
             compact
             label={action.label}
             onPress={hideThen(action.onPress)}
+            style={styles.action}
+          />
+        )}
+        {onPress && (
+          <IconButton
+            icon="close"
+            label="Dismiss"
+            color="quiet"
+            onPress={hideToast}
             style={styles.action}
           />
         )}

@@ -16,11 +16,12 @@ export function NotificationCard({
   now,
 }) {
   const styles = useStyles();
+  const when = timeAgo(createdAt, now);
   const isNew = !readAt;
   return (
     <Panel
       onPress={link && (() => openLink(link))}
-      label={`${isNew ? 'New: ' : ''}${title}. ${body}`}
+      label={`${isNew ? 'New: ' : ''}${title}. ${body} ${when}`}
       style={isNew && styles.unread}
     >
       <Stack row align="flex-start">
@@ -34,7 +35,7 @@ export function NotificationCard({
           <Text variant="strong">{title}</Text>
           <Text color="quiet">{body}</Text>
           <Text variant="caption" color={isNew ? 'accent' : 'quiet'}>
-            {timeAgo(createdAt, now)}
+            {when}
           </Text>
         </Stack>
       </Stack>

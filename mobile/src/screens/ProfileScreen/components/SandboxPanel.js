@@ -101,10 +101,9 @@ export function SandboxPanel() {
     <>
       <Panel flush>
         <Row
-          icon="flask-outline"
+          icon="construct-outline"
           title="Sandbox"
           subtitle="Move the clock, pick a test card"
-          label="Sandbox"
           onPress={() => setOpen(true)}
         />
       </Panel>

@@ -73,7 +73,6 @@ export function StorePanel() {
           icon="storefront-outline"
           title="Open your store"
           subtitle="Earn from outgrown gear. It is free."
-          label="Open your store"
           onPress={open('StoreWizard')}
         />
       </Panel>
@@ -88,7 +87,6 @@ export function StorePanel() {
         icon="storefront-outline"
         title={title}
         subtitle={store.name}
-        label={title}
         onPress={open(isDraft ? 'StoreWizard' : 'StoreSettings')}
       />
       {!isDraft && (
