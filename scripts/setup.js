@@ -1,8 +1,9 @@
 // Installs and builds whatever is missing or out of date, with only what Node brings.
-const { spawnSync } = require('node:child_process');
+const { exec } = require('node:child_process');
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
+const { promisify } = require('node:util');
 const { main } = require('./lib/main');
 const { ROOT, fromRoot } = require('./lib/paths');
 
@@ -42,15 +43,19 @@ const BUILDS = [
   },
 ];
 
-function npm(title, command) {
-  console.error(`${title}…`);
-  // Progress goes to stderr, as `npm pack` promises its callers a clean stdout.
-  const { status } = spawnSync(`npm ${command}`, {
-    cwd: ROOT,
-    shell: true,
-    stdio: ['ignore', 2, 2],
-  });
-  if (status !== 0) throw new Error(`${title} failed: the reason is above.`);
+/** Shows dots while npm works, and its output only if it fails. */
+async function npm(title, command) {
+  // On stderr, as `npm pack` promises its callers a clean stdout.
+  process.stderr.write(`${title} `);
+  const dots = setInterval(() => process.stderr.write('.'), 2000);
+  try {
+    await promisify(exec)(`npm ${command}`, { cwd: ROOT, maxBuffer: Infinity });
+    console.error(' done');
+  } catch ({ stdout, stderr }) {
+    throw new Error(` failed\n${stdout}${stderr}`);
+  } finally {
+    clearInterval(dots);
+  }
 }
 
 /** Compares the lock file with npm's own record of what it last installed. */
@@ -66,13 +71,13 @@ function librariesMatchLock() {
   );
 }
 
-function installLibraries() {
+async function installLibraries() {
   if (librariesMatchLock()) return;
   // `npm ci` starts by deleting everything, which an update does not need.
   const command = fs.existsSync(fromRoot('node_modules'))
     ? 'install --no-save'
     : 'ci';
-  npm(
+  await npm(
     'Installing libraries',
     `${command} --ignore-scripts --include=dev --global=false --no-audit --no-fund --loglevel=error`,
   );
@@ -94,16 +99,16 @@ function hashOf(inputs) {
   return hash.digest('hex');
 }
 
-function build({ title, script, inputs, output }) {
+async function build({ title, script, inputs, output }) {
   // Kept inside the output, so that deleting or replacing that also forgets it.
   const stamp = fromRoot(output, '.built-from');
   const hash = hashOf(inputs);
   if (fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === hash) return;
-  npm(title, `run --silent ${script}`);
+  await npm(title, `run --silent ${script}`);
   fs.writeFileSync(stamp, hash);
 }
 
 main(async () => {
-  installLibraries();
-  BUILDS.forEach(build);
+  await installLibraries();
+  for (const step of BUILDS) await build(step);
 });

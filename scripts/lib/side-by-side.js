@@ -1,3 +1,5 @@
+require('./end-with-npm');
+
 /** Waits for the first of these processes to end, then ends the others. */
 async function sideBySide(children) {
   const endAll = () =>
