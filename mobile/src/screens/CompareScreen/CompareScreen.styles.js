@@ -10,7 +10,7 @@ export const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
   },
   head: { flex: 1, gap: space(1) },
   photo: {
-    height: 72,
+    height: 84,
     borderRadius: radius.button,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -16,7 +16,7 @@ import { readDraft, saveDraft } from '../../state/drafts';
 import { plural } from '../../utils/text';
 import { Costs } from './components/Costs';
 
-const USUAL_MONTHS = [1, 6, 12, 24];
+const USUAL_MONTHS = [1, 12, 24];
 const FIRST_MONTHS = 6;
 
 export default function RentOrBuyScreen({ route, navigation }) {
@@ -60,8 +60,11 @@ export default function RentOrBuyScreen({ route, navigation }) {
                 {USUAL_MONTHS.map((count) => (
                   <Chip
                     key={count}
-                    label={count < 12 ? `${count} m` : `${count / 12} y`}
-                    aria-label={plural(count, 'month')}
+                    label={
+                      count < 12
+                        ? plural(count, 'month')
+                        : plural(count / 12, 'year')
+                    }
                     selected={count === months}
                     onPress={() => choose(count)}
                   />

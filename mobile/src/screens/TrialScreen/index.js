@@ -12,7 +12,11 @@ import {
   SkeletonList,
   Text,
 } from '../../components/ui';
-import { CandidateAction } from '../../generated/enums';
+import {
+  CandidateAction,
+  TrialDecision,
+  TrialStep,
+} from '../../generated/enums';
 import { categories } from '../../utils/labels';
 import { plural } from '../../utils/text';
 import { CandidateCard } from './components/CandidateCard';
@@ -40,6 +44,10 @@ function TurnDownAll({ trial }) {
 
 function TrialDetails({ trial, navigation }) {
   const next = trial.next && describeNext(trial);
+  const suggestions = trial.placesLeft > 0 && <Suggestions trial={trial} />;
+  const isLooking =
+    trial.next?.step === TrialStep.FIND ||
+    trial.candidates.at(-1)?.decision === TrialDecision.TRY_ANOTHER;
   const mustHaves = trial.criteria.filter(({ mustHave }) => mustHave).length;
   return (
     <>
@@ -51,6 +59,7 @@ function TrialDetails({ trial, navigation }) {
         </Notice>
       )}
       <UnsentNotice trialId={trial.id} />
+      {isLooking && suggestions}
       {trial.candidates.map((candidate) => (
         <CandidateCard key={candidate.id} trial={trial} candidate={candidate} />
       ))}
@@ -64,7 +73,7 @@ function TrialDetails({ trial, navigation }) {
           }
         />
       </Panel>
-      {trial.placesLeft > 0 && <Suggestions trial={trial} />}
+      {!isLooking && suggestions}
       {!trial.outcome && <TurnDownAll trial={trial} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { Notice, Panel, Stack, Text, ValueLine } from '../../../components/ui';
 import { CostOption } from '../../../generated/enums';
+import { Limits } from '../../../generated/limits';
 import { formatDate } from '../../../utils/days';
 import { formatMoney } from '../../../utils/money';
 import { plural } from '../../../utils/text';
@@ -11,7 +12,7 @@ function hintOf({ option, breakEven }, { until }) {
     return `Until ${formatDate(until)}, with the service fee`;
   return breakEven
     ? `Cheaper than renting from ${formatDate(breakEven.on)}, in ${plural(breakEven.day, 'day')}`
-    : 'Never cheaper than renting';
+    : `Dearer than renting, even over ${Limits.monthsNeeded} months`;
 }
 
 export function Costs({ costs }) {
@@ -45,14 +46,17 @@ export function Costs({ costs }) {
         {options.map((each) => (
           <Stack key={each.option} row gap={2} align="flex-start">
             <LineSample option={each.option} />
-            <Stack grow>
+            <Stack grow gap={0}>
               <ValueLine
                 strong
                 label={COST_OPTIONS[each.option].label}
-                hint={hintOf(each, costs)}
+
                 value={money(each.cents)}
                 color={each.option === cheapest ? 'good' : undefined}
               />
+              <Text variant="caption" color="quiet">
+                {hintOf(each, costs)}
+              </Text>
             </Stack>
           </Stack>
         ))}

@@ -76,13 +76,13 @@ export function CandidateCard({ trial, candidate }) {
     <Panel flush style={styles.card}>
       <Stack style={styles.body}>
         <Tappable
-          label={`${title}, ${chip.label}. See the order`}
+          accessibilityHint="Opens the order"
           onPress={() => navigation.navigate('Order', { orderId })}
         >
           <GearLine
             item={candidate}
             size={72}
-            caption={`${candidate.storeName} · ${formatRange(candidate.start, candidate.end)}`}
+            caption={`${candidate.storeName}\n${formatRange(candidate.start, candidate.end)}`}
             chip={chip}
             trailing={<Icon name="chevron-forward" size={18} color="quiet" />}
           />

@@ -33,16 +33,9 @@ export function TrialCard({ trial, onPress }) {
   const candidates = trial.candidates.filter(
     ({ stage }) => stage !== CandidateStage.FELL_THROUGH,
   );
-  const spoken = [
-    trial.question,
-    ...candidates.map(
-      (candidate) => `${candidate.title}: ${candidateChip(candidate).label}`,
-    ),
-    next.title,
-  ];
 
   return (
-    <Panel onPress={onPress} label={spoken.join(', ')} style={styles.card}>
+    <Panel onPress={onPress} style={styles.card}>
       <Stack gap={1}>
         <Text variant="overline" color="quiet">
           {categories[trial.category].label}
