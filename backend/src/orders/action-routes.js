@@ -14,7 +14,12 @@ export const ACTION_ROUTES = [
   ],
   [Action.REPLACE_CARD, 'card', 'Give another card', dto.ReplaceCardDto],
   [Action.PROPOSE_CHANGE, 'changes', 'Propose or offer other dates', DatesDto],
-  [Action.APPROVE_CHANGE, 'changes/approve', 'Approve the proposed dates'],
+  [
+    Action.APPROVE_CHANGE,
+    'changes/approve',
+    'Approve the proposed dates',
+    dto.ApproveChangeDto,
+  ],
   [Action.DECLINE_CHANGE, 'changes/decline', 'Decline the proposed dates'],
   [Action.WITHDRAW_CHANGE, 'changes/withdraw', 'Withdraw your proposal'],
   [Action.END_EARLY, 'end-early', 'Give back the last days', dto.EndEarlyDto],

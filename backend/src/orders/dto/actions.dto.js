@@ -33,6 +33,20 @@ export class ReplaceCardDto {
   card;
 }
 
+export class ApproveChangeDto {
+  @Day({
+    optional: true,
+    description: 'The proposed first day that was seen. Any other is refused.',
+  })
+  start;
+
+  @Day({
+    optional: true,
+    description: 'The proposed last day that was seen. Any other is refused.',
+  })
+  end;
+}
+
 export class EndEarlyDto {
   @Day()
   end;

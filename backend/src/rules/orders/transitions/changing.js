@@ -1,7 +1,7 @@
 import { addHours, formatDay, formatRange } from '../../days';
 import { Actor, OrderAction, OrderStatus, RejectReason } from '../../enums';
 import { Limits } from '../../limits';
-import { invalid } from '../../problem';
+import { conflict, invalid } from '../../problem';
 import { priceOfChange, repricedLines } from '../amounts';
 import {
   assertCanEndOn,
@@ -38,6 +38,19 @@ const unlessAsked = (order, { actor }) =>
     'no_proposal',
     'There is no proposal of other dates for you to answer.',
   );
+
+/** A proposal can be withdrawn and replaced while the other side is reading it. */
+function assertSameAsSeen(
+  range,
+  { start = range.start, end = range.end } = {},
+) {
+  if (start !== range.start || end !== range.end) {
+    throw conflict(
+      'proposal_changed',
+      `The proposal is now for ${formatRange(range)}. Look at it again.`,
+    );
+  }
+}
 
 function takeDates(order, { start, end }, now) {
   Object.assign(order, {
@@ -108,6 +121,7 @@ export const changing = {
     needsGear: true,
     prepare(order, context) {
       const range = { start: order.change.start, end: order.change.end };
+      assertSameAsSeen(range, context.input);
       assertStillPossible(order, range, context);
       const reservedIds = reservableIds(
         order,
