@@ -156,7 +156,7 @@ test('a declined card is replaced, and the request can then be accepted', async 
   ]);
   await store.tap('Accept');
   await store.tap('Accept and charge');
-  await store.see('has been asked for another card');
+  await store.see('The family has been asked for another one.');
 
   await family.see('Your card was declined');
   await family.tap('Use another card');
@@ -190,6 +190,46 @@ test('the family approves an offer of other dates, seeing its price first', asyn
   });
 });
 
+test('an offer that is replaced while the family confirms it charges nothing', async () => {
+  const { provider, customer, order } = await requestedOrder(market);
+  await market.act(provider, order, 'changes', await market.days(6, 8));
+  const family = await openOrder(market, customer, order);
+  await family.tap('Approve');
+  await market.act(provider, order, 'changes/withdraw');
+  await market.act(provider, order, 'changes', await market.days(6, 20));
+
+  await family.tap('Book these dates');
+  await family.see('Look at it again.');
+  expect((await market.ledger(customer)).chargedCents).toBe(0);
+  await family.tap('Decline');
+  await family.tap('Decline these dates');
+  await family.see('This request was rejected');
+  expect(await market.ledger(customer)).toEqual(NOTHING_PAID);
+});
+
+test('a delivery shows its distance before acceptance, and its address after', async () => {
+  const { provider } = await requestedOrder(market, {
+    item: {
+      deliveryOffered: true,
+      deliveryFeeCents: 400,
+      salePriceCents: 8000,
+    },
+    delivery: { lat: 52.54, lng: 13.43, address: 'Holiday Flat 7' },
+    trial: true,
+  });
+  const store = await openInbox(provider);
+  await store.see('Delivery, about 3');
+  await store.see('Trial · reserves the item');
+  await store.tap(/^Travel cot/);
+  await store.see('from your store');
+  await store.gone('Holiday Flat 7');
+
+  await store.tap('Accept');
+  await store.tap('Accept and charge');
+  await store.see('Holiday Flat 7');
+  await store.see('Directions');
+});
+
 test('offline, an order never opened still shows its address, and Accept and Cancel are disabled', async () => {
   const { provider, customer, item, order } = await orderAfter(market, [
     'accept',
@@ -215,7 +255,7 @@ test('someone new is led to Search from Orders, and to the store wizard from Req
   const app = await market.openApp({ name: 'Newcomer', path: 'orders' });
   await app.see('No upcoming orders');
   await app.tap('Search for gear');
-  await app.gone('No upcoming orders');
+  await app.see('Try before you buy');
   await app.goto('requests');
   await app.tap('Open your store');
   await app.see('Store name');

@@ -35,18 +35,25 @@ export function OrderCard({ order }) {
 
   return (
     <Panel onPress={() => navigation.navigate('Order', { orderId: order.id })}>
-      <Stack row align="flex-start">
+      <Stack row>
         <ItemThumbs items={order.items} />
-        <Stack grow gap={0}>
+        <Stack grow gap={1}>
           <Text variant="strong" numberOfLines={2}>
             {orderTitle(order)}
           </Text>
-          <Text variant="caption" color="quiet" numberOfLines={1}>
-            {otherParty(order)}
-            {order.trial && ' · Trial'}
-          </Text>
+          <Stack row gap={2} justify="space-between">
+            <Text
+              variant="caption"
+              color="quiet"
+              numberOfLines={1}
+              style={styles.shrink}
+            >
+              {order.trial && 'Trial · '}
+              {otherParty(order)}
+            </Text>
+            <OrderStatusChip order={order} />
+          </Stack>
         </Stack>
-        <OrderStatusChip order={order} />
       </Stack>
       <Divider />
       <Stack row wrap gap={1} justify="space-between">

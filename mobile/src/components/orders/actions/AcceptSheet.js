@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-
 import { formatMoney } from '../../../utils/money';
 import { plural } from '../../../utils/text';
 import { Button, Notice, Sheet, Stack, toast, ValueLine } from '../../ui';
@@ -33,7 +32,6 @@ function Displaced({ order }) {
 export function AcceptSheet({ order, send, onClose }) {
   const navigation = useNavigation();
   const money = (cents) => formatMoney(cents, order.currency);
-  const family = order.customer.displayName;
 
   async function accept() {
     try {
@@ -42,12 +40,7 @@ export function AcceptSheet({ order, send, onClose }) {
       // When only the bank is silent, the server finishes the acceptance by itself.
       if (error.unanswered && error.code !== 'gateway_unavailable') throw error;
       onClose();
-      const declined = error.code === 'card_declined';
-      toast.error(
-        declined
-          ? `The card was declined. ${family} has been asked for another card.`
-          : error,
-      );
+      toast.error(error);
       if (error.problem.order?.rejection)
         navigation.navigate('Order', { orderId: order.id });
     }
@@ -56,7 +49,7 @@ export function AcceptSheet({ order, send, onClose }) {
   return (
     <Sheet
       visible
-      title={`Lend to ${family}?`}
+      title={`Lend to ${order.customer.displayName}?`}
       onClose={onClose}
       footer={
         <Button

@@ -25,15 +25,17 @@ const ACTIONS = {
     icon: 'card-outline',
     main: order.money.cardNeeded,
     Sheet: CardSheet,
+    asksBank: true,
     done: 'The new card is saved for this order.',
   }),
-  [OrderAction.APPROVE_CHANGE]: () => ({
+  [OrderAction.APPROVE_CHANGE]: ({ change }) => ({
     label: 'Approve',
     icon: 'checkmark-circle-outline',
     variant: 'success',
     main: true,
     beside: OrderAction.DECLINE_CHANGE,
     question: questions.approveChange,
+    body: { start: change?.start, end: change?.end },
     done: 'The new dates are booked.',
   }),
   [OrderAction.DECLINE_CHANGE]: () => ({
@@ -51,6 +53,7 @@ const ACTIONS = {
     beside: OrderAction.REJECT,
     below: OrderAction.PROPOSE_CHANGE,
     Sheet: AcceptSheet,
+    asksBank: true,
     done: `Accepted. ${order.customer.displayName} has been told.`,
   }),
   [OrderAction.REJECT]: (order) => ({

@@ -1,12 +1,14 @@
 import { OrderAction } from '../../../generated/enums';
 import { formatMoney } from '../../../utils/money';
 import { MoneyField, TextField } from '../../form';
+import { Notice } from '../../ui';
 import { otherParty } from '../facts';
 import { EvidenceField, FormSheet } from './FormSheet';
 
 export function ClaimSheet(props) {
   const { order, action } = props;
   const lost = action === OrderAction.REPORT_LOST;
+  const hasDeposit = order.depositCents > 0;
   const process = `${otherParty(order)} can answer, then support decides. You can file one claim.`;
   return (
     <FormSheet
@@ -16,7 +18,7 @@ export function ClaimSheet(props) {
       rules="ClaimDto"
       defaultValues={{
         note: '',
-        claimCents: lost ? order.depositCents : null,
+        claimCents: lost || !hasDeposit ? order.depositCents : null,
         photos: [],
       }}
       submit={{ label: 'File the claim' }}
@@ -26,13 +28,20 @@ export function ClaimSheet(props) {
         label={lost ? 'What happened' : 'What is damaged'}
         multiline
       />
-      <MoneyField
-        name="claimCents"
-        label="Amount to claim"
-        currency={order.currency}
-        hint={`At most the deposit, ${formatMoney(order.depositCents, order.currency)}.`}
-        rules={{ maximum: order.depositCents }}
-      />
+      {hasDeposit ? (
+        <MoneyField
+          name="claimCents"
+          label="Amount to claim"
+          currency={order.currency}
+          hint={`At most the deposit, ${formatMoney(order.depositCents, order.currency)}.`}
+          rules={{ maximum: order.depositCents }}
+        />
+      ) : (
+        <Notice>
+          This order has no deposit, so the claim goes on record without an
+          amount.
+        </Notice>
+      )}
       <EvidenceField />
     </FormSheet>
   );

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { AddToCalendar } from '../../../components/calendar/AddToCalendar';
 import { ItemThumbs, isRequest } from '../../../components/orders';
 import { ActionButton } from '../../../components/orders/actions';
 import { Panel, Row, Stack, StatusChip, Text } from '../../../components/ui';
-import { OrderAction } from '../../../generated/enums';
+import { OrderAction, OrderStatus } from '../../../generated/enums';
 import { formatDay } from '../../../utils/days';
 import { plural } from '../../../utils/text';
 import { useStyles } from '../OrderScreen.styles';
+
+const BOOKED = [OrderStatus.ACCEPTED, OrderStatus.ACTIVE];
 
 function Day({ label, day, hint }) {
   return (
@@ -61,6 +64,7 @@ export function GearPanel({ order, onStart }) {
           />
         )}
       </Stack>
+      {BOOKED.includes(order.status) && <AddToCalendar order={order} />}
     </Panel>
   );
 }

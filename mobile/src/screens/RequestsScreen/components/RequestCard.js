@@ -22,7 +22,9 @@ import { formatDistance } from '../../../utils/text';
 import { useStyles } from '../RequestsScreen.styles';
 
 function trialLabel({ items }) {
-  return items.some((item) => item.reserved) ? 'Trial, reserves it' : 'Trial';
+  return items.some((item) => item.reserved)
+    ? 'Trial · reserves the item'
+    : 'Trial';
 }
 
 export function RequestCard({ order, onStart }) {
@@ -38,19 +40,8 @@ export function RequestCard({ order, onStart }) {
       aria-label={`Request from ${family}`}
       style={styles.card}
     >
-      <Stack row align="flex-start">
-        <Stack row wrap grow gap={2}>
-          <TimeLeft until={order.expiresAt} />
-          {order.trial && (
-            <StatusChip tone="info" icon="flask" label={trialLabel(order)} />
-          )}
-          {order.delivered && (
-            <StatusChip
-              icon="car"
-              label={`Deliver ${formatDistance(order.delivery.distanceKm)}`}
-            />
-          )}
-        </Stack>
+      <Stack row wrap gap={1} justify="space-between">
+        <TimeLeft until={order.expiresAt} />
         <Text variant="header" plain color="accent">
           <Text variant="caption" color="quiet">
             {'You earn '}
@@ -65,6 +56,19 @@ export function RequestCard({ order, onStart }) {
           <Icon name="chevron-forward" size={18} color="quiet" />
         </GearAndDates>
       </Tappable>
+      {(order.trial || order.delivered) && (
+        <Stack row wrap gap={2}>
+          {order.trial && (
+            <StatusChip tone="info" icon="flask" label={trialLabel(order)} />
+          )}
+          {order.delivered && (
+            <StatusChip
+              icon="car"
+              label={`Delivery, about ${formatDistance(order.delivery.distanceKm)}`}
+            />
+          )}
+        </Stack>
+      )}
       <FamilyGlance customer={order.customer} />
       <Quotation text={order.note} />
       {holdUp && (

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
-import { shiftDay } from '../../utils/days';
-import { contendersOf, groupRivals, layOut } from './rivalry';
+import { shiftDay } from '../src/utils/days';
+import {
+  contendersOf,
+  groupRivals,
+  layOut,
+} from '../src/components/orders/rivalry';
 
 const ranges = fc.array(
   fc.tuple(fc.nat(40), fc.nat(6)).map(([first, extra]) => ({

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
-import { OrderAction, OrderStatus, Role } from '../../../generated/enums';
-import { arrangeActions, describeAction } from './actionTable';
+import { OrderAction, OrderStatus, Role } from '../src/generated/enums';
+import {
+  arrangeActions,
+  describeAction,
+} from '../src/components/orders/actions/actionTable';
 
 const orders = fc.record({
   role: fc.constantFrom(...Object.values(Role)),
