@@ -45,7 +45,7 @@ test('two taps choose a range across a month and a change of the clocks', async 
   await tap('Saturday 30 October 2027');
   await tap('Next month');
   await tap('Monday 1 November 2027');
-  expect(screen.getByText('Sat 30 Oct – Mon 1 Nov · 3 days')).toBeTruthy();
+  expect(screen.getByText('30 Oct – 1 Nov · 3 days')).toBeTruthy();
 });
 
 test('a rental may run through away dates, but not end on them', async () => {
@@ -67,7 +67,7 @@ test('given dates that are taken are explained, with free ones to choose', async
 test('a shortcut with no first day takes the first free stretch', async () => {
   await renderAsync(<Picker />);
   await tap('1 month');
-  expect(screen.getByText('Thu 21 Oct – Fri 19 Nov · 30 days')).toBeTruthy();
+  expect(screen.getByText('21 Oct – 19 Nov · 30 days')).toBeTruthy();
 });
 
 test('overdue gear says so before any tap', async () => {

@@ -2,7 +2,7 @@ import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { makeStyles, useTheme } from '../../theme';
-import { countDays, formatDay, shiftDay } from '../../utils/days';
+import { countDays, formatDay, formatRange, shiftDay } from '../../utils/days';
 import { plural } from '../../utils/text';
 import { Button, Chip, Panel, Stack, Text } from '../ui';
 import { RevealContext } from '../ui/RevealingScroll';
@@ -28,11 +28,10 @@ const SHORTCUTS = [
 function prompt(value, { minDays }) {
   if (!value)
     return minDays > 1
-      ? `Tap the first day · at least ${minDays} days`
+      ? `Tap the first day · ${minDays} days or more`
       : 'Tap the first day';
-  if (!value.end)
-    return `From ${formatDay(value.start)} · now tap the last day`;
-  return `${formatDay(value.start)} – ${formatDay(value.end)} · ${plural(countDays(value.start, value.end), 'day')}`;
+  if (!value.end) return `${formatDay(value.start)} · now the last day`;
+  return `${formatRange(value.start, value.end)} · ${plural(countDays(value.start, value.end), 'day')}`;
 }
 
 /**
@@ -78,8 +77,12 @@ export function RangeCalendar({
 
   // The given dates are checked too: they may come from a search, or have been taken since.
   const overdue = calendar.items.some((item) => item.overdue);
+  const unchanged =
+    Boolean(calendar.ownEnd) &&
+    value?.start === calendar.ownStart &&
+    value.end === calendar.ownEnd;
   const { start, end } = refused ??
-    value ?? { start: overdue && calendar.firstStart };
+    (unchanged ? null : value) ?? { start: overdue && calendar.firstStart };
   const refusal = useMemo(() => {
     const obstacle =
       start &&

@@ -1,11 +1,13 @@
 import { Button, Panel, Photo, Row } from '../../../components/ui';
-import { formatDay } from '../../../utils/days';
+import { formatDay, todayIn } from '../../../utils/days';
 import { formatMoney } from '../../../utils/money';
 import { plural } from '../../../utils/text';
 import { useStyles } from '../CheckoutScreen.styles';
 
 export function RentalSummary({ quote, onChangeDates }) {
   const styles = useStyles();
+  const year = quote.end.slice(0, 4);
+  const otherYear = todayIn(quote.timeZone).startsWith(year) ? '' : ` ${year}`;
   return (
     <Panel flush>
       {quote.items.map((item) => (
@@ -17,7 +19,7 @@ export function RentalSummary({ quote, onChangeDates }) {
         />
       ))}
       <Row
-        title={`${formatDay(quote.start)} – ${formatDay(quote.end)}`}
+        title={`${formatDay(quote.start)} – ${formatDay(quote.end)}${otherYear}`}
         subtitle={`${plural(quote.days, 'day')}, from ${quote.handoverTime} store time`}
         trailing={
           onChangeDates && (
