@@ -75,7 +75,7 @@ test('a first Google sign-in leads through onboarding, and the next one straight
   await app.fill('Your name', 'Greta Lind');
   await app.tap('Add a photo');
   await app.choosePhotos(() => app.tap('Choose from library'));
-  await app.tap('Your city');
+  await app.tap(/^Your city/);
   await app.fill('City name', 'munich');
   await app.tap(/^Munich/);
   await app.tap('Find gear');
@@ -188,6 +188,7 @@ test('an account is deleted only once it has no open order', async () => {
   await market.act(app.caller, order, 'cancel');
   await app.tap('Delete account');
   await app.tap('Delete for good');
+  await app.see('Your account has been deleted.');
   await app.see('Continue with Google');
   expect((await app.caller.get('/me')).status).toBe(401);
   expect(await savedValues(app)).not.toContain('account:');

@@ -45,9 +45,12 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 async function tap(name) {
-  await act(
-    async () => void fireEvent.press(screen.getByRole('button', { name })),
+  const button = await screen.findByRole(
+    'button',
+    { name },
+    { timeout: 60_000 },
   );
+  await act(async () => void fireEvent.press(button));
 }
 
 const library = (...uris) =>

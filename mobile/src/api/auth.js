@@ -1,5 +1,6 @@
 import { forgetEntryLink } from '../navigation/entryLink';
-import { endSession, startSession } from '../state/session';
+import { openAccountStorage } from '../state/accountStorage';
+import { endSession, startSession, useSession } from '../state/session';
 import { api } from './client';
 
 export const signInWithGoogle = (proof) =>
@@ -16,4 +17,11 @@ export function signOut() {
   return leave();
 }
 
-export const deleteAccount = () => api.delete('/me').then(leave);
+export async function deleteAccount() {
+  const { userId } = useSession.getState();
+  await api.delete('/me');
+  await leave();
+  // A 401 can overtake the answer and end the session in the way that keeps drafts.
+  const leftovers = await openAccountStorage(userId);
+  await leftovers.close({ erase: true });
+}

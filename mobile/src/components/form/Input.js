@@ -76,7 +76,7 @@ export function FieldButton({
   const styles = useStyles();
   return (
     <Tappable
-      label={text ? `${label}: ${text}` : label}
+      label={`${label}: ${text || placeholder}`}
       onPress={onPress}
       style={[styles.box, invalid && styles.invalid]}
     >

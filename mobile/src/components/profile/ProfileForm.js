@@ -11,18 +11,13 @@ export function useProfileForm({ onSaved } = {}) {
   const form = useAppForm({
     rules: 'UpdateMeDto',
     draftKey: 'profile',
-    defaultValues: { displayName, home, photoUrl },
+    defaultValues: { displayName, home, photo: photoUrl },
   });
 
-  const save = form.submit(async (values) => {
-    const isNewPhoto = values.photoUrl && values.photoUrl !== photoUrl;
-    await update.mutateAsync({
-      displayName: values.displayName,
-      home: values.home,
-      ...(values.photoUrl !== photoUrl && {
-        photoUrl: isNewPhoto ? await uploadPhoto(values.photoUrl) : null,
-      }),
-    });
+  const save = form.submit(async ({ photo, ...changes }) => {
+    if (photo !== photoUrl)
+      changes.photoUrl = photo && (await uploadPhoto(photo));
+    await update.mutateAsync(changes);
     onSaved?.();
   });
 
@@ -32,7 +27,7 @@ export function useProfileForm({ onSaved } = {}) {
 export function ProfileForm({ form }) {
   return (
     <Form form={form}>
-      <AvatarField name="photoUrl" />
+      <AvatarField name="photo" />
       <TextField
         name="displayName"
         label="Your name"
