@@ -44,14 +44,12 @@ export default function ListingsScreen({ navigation }) {
           icon="storefront-outline"
           title={store.name}
           subtitle="Store settings and away dates"
-          label="Store settings"
           onPress={() => navigation.navigate('StoreSettings')}
         />
         <Row
           icon="calendar-outline"
           title="Schedule"
           subtitle="Handovers, returns and bookings"
-          label="Schedule"
           onPress={() => navigation.navigate('Schedule')}
         />
       </Panel>

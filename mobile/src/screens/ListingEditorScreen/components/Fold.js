@@ -24,7 +24,7 @@ export function Fold({ icon, title, summary, names, children }) {
   return (
     <View>
       <Tappable
-        label={title}
+        label={`${title}, ${summary}`}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
         style={styles.foldHeader}

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useBlockNewItem, useSaveItem } from '../../../api/items';
 import { Form, useAppForm } from '../../../components/form';
 import { Screen, useGoBack } from '../../../components/layout';
-import { Button, toast } from '../../../components/ui';
+import { Button, Notice, toast } from '../../../components/ui';
 import { StoreStatus } from '../../../generated/enums';
 import { openTab } from '../../../navigation/navigationRef';
+import { readDraft } from '../../../state/drafts';
 import { saveWithPhotos } from '../../../state/unsentPhotos';
 import { changedFields } from '../../../utils/changedFields';
 import { toFormValues, toItemFields } from '../listingValues';
@@ -17,11 +18,22 @@ export function ListingForm({ title, store, item }) {
   const saveItem = useSaveItem();
   const blockDays = useBlockNewItem();
   const [before] = useState(() => toFormValues(item));
+  const draftKey = `listing:${item?.id ?? 'new'}`;
   const form = useAppForm({
     rules: 'CreateItemDto',
-    draftKey: `listing:${item?.id ?? 'new'}`,
+    draftKey,
     defaultValues: before,
   });
+
+  const [isResumed, setResumed] = useState(
+    () => Object.keys(readDraft(draftKey) ?? {}).length > 0,
+  );
+
+  function discard() {
+    form.reset(before);
+    form.clearDraft();
+    setResumed(false);
+  }
 
   function requestFor(values, photoFields) {
     if (!item) return { ...toItemFields(values), ...photoFields };
@@ -68,6 +80,11 @@ export function ListingForm({ title, store, item }) {
       title={title}
       footer={<Button label="Save item" needsNetwork onPress={save} />}
     >
+      {isResumed && (
+        <Notice action={{ label: 'Discard changes', onPress: discard }}>
+          Your unsaved changes from last time are still here.
+        </Notice>
+      )}
       <Form form={form}>
         <BasicFields currency={store.currency} />
         <MoreFields store={store} itemId={item?.id} />

@@ -19,6 +19,7 @@ export function ListingCard({ item, onMore }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isSold = item.status === ItemStatus.SOLD;
+  const isForSale = Boolean(item.salePriceCents) && !isSold;
   const status = itemStatuses[item.status];
   const [cover] = photosOf(item);
   const price = formatMoneyShort(item.pricePerDayCents, item.currency);
@@ -27,7 +28,7 @@ export function ListingCard({ item, onMore }) {
     <View style={styles.card}>
       <Stack row gap={0}>
         <Tappable
-          label={`${item.title}, ${price} a day, ${status.label}`}
+          label={`${item.title}, ${price} a day, ${status.label}${isForSale ? ', For sale' : ''}`}
           style={styles.summary}
           onPress={() =>
             navigation.navigate(isSold ? 'Item' : 'ListingEditor', {
@@ -45,9 +46,7 @@ export function ListingCard({ item, onMore }) {
             </Text>
             <Stack row wrap gap={1}>
               <StatusChip label={status.label} tone={status.tone} />
-              {Boolean(item.salePriceCents) && !isSold && (
-                <StatusChip label="For sale" tone="info" />
-              )}
+              {isForSale && <StatusChip label="For sale" tone="info" />}
             </Stack>
           </Stack>
         </Tappable>
