@@ -27,6 +27,7 @@ export async function bookings(demo) {
 /** Emil and Sofia want the same cot on overlapping days. */
 export async function openRequests(demo) {
   await demo.travelTo(-0.25);
+  await demo.readAllNotifications();
   await demo.request('Emil', 'Jonas', ['travelCot'], [5, 9], {
     note: 'We are visiting the grandparents with our five-month-old.',
     pickupWindow: PickupWindow.MORNING,
