@@ -48,6 +48,8 @@ export function toResult(store, criteria, viewerId) {
       title: item.title,
       photoUrl: item.photoUrl,
       category: item.category,
+      brand: item.brand,
+      model: item.model,
       pricePerDayCents: item.pricePerDayCents,
       totalCents: totalOf([item], range),
       keepable: item.keepable,

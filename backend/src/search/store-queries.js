@@ -4,7 +4,7 @@
 import { storeCanHandOver } from '../availability/free-items';
 import { join, raw, sql } from '../common/database/sql';
 import { EARTH_RADIUS_KM } from '../rules/distance';
-import { SearchSort } from '../rules/enums';
+import { Category, SearchSort } from '../rules/enums';
 import { Limits } from '../rules/limits';
 import { canBeKept, itemMatches, rentOrder } from './item-conditions';
 
@@ -130,6 +130,11 @@ const FINDERS = {
 /** Up to `limit + 1` stores after a cursor, each with its cheapest matches, one of each category first. */
 export function storesQuery(criteria, position) {
   const find = FINDERS[criteria.sort];
+  // Unless price is the point, the main kinds of gear lead: a cot before a bath toy.
+  const turn =
+    criteria.sort === SearchSort.PRICE
+      ? sql`rent`
+      : sql`array_position(${Object.values(Category)}::text[], category)`;
   const fewestItems = Math.max(
     ITEMS_A_PAGE / Limits.pageSize,
     criteria.categories.length,
@@ -142,16 +147,17 @@ export function storesQuery(criteria, position) {
     CROSS JOIN LATERAL (
       SELECT max(shown."matchCount") AS "matchCount", json_agg(json_build_object(
           'id', i.id, 'title', i.title, 'photoUrl', i.photos[1], 'category', i.category,
+          'brand', i.brand, 'model', i.model,
           'pricePerDayCents', i."pricePerDayCents", 'pricePerWeekCents', i."pricePerWeekCents",
           'pricePerMonthCents', i."pricePerMonthCents", 'keepable', ${canBeKept(criteria)}
-        ) ORDER BY shown.place, shown.rent, i.id) AS items
+        ) ORDER BY shown.place, shown.turn, i.id) AS items
       FROM (
-        SELECT id, rent, count(*) OVER () AS "matchCount",
+        SELECT id, ${turn} AS turn, count(*) OVER () AS "matchCount",
           row_number() OVER (PARTITION BY category ORDER BY rent, id) AS place
         FROM (
           SELECT i.id, i.category, ${rentOrder(criteria)} AS rent
           FROM items i WHERE ${itemMatches(criteria)}) AS matches
-        ORDER BY place, rent, id
+        ORDER BY place, turn, id
         LIMIT greatest(${fewestItems}::int, least(${MOST_ITEMS_A_STORE}::int, ${ITEMS_A_PAGE}::int / s."pageSize"))) AS shown
       JOIN items i USING (id)) AS gear
     ORDER BY s.rank, s.chord, s.id`;
