@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { Limits } from '../backend/src/rules/limits';
 import { ok } from '../backend/test/support/caller';
 import { trialFixtures } from '../backend/test/trials/trial-fixtures';
 import { useMarketplace } from './support';
 
 const market = useMarketplace({ demo: false });
-const { listStroller, rent, score, read } = trialFixtures(market);
+const { listStroller, rent, write, score, read } = trialFixtures(market);
 
 beforeAll(async () =>
   market.moveClockTo(`${(await market.days(1, 1)).start}T11:00:00Z`),
@@ -201,6 +203,27 @@ test('unsent entries survive a relaunch, and one whose answer was lost is stored
     { note: 'Slept all the way home.', photos: [expect.any(String)] },
   ]);
   expect(candidate.average).toBe(3.5);
+});
+
+test('a note that the server refuses stays on the device with the reason, until it fits', async () => {
+  const rental = await rent();
+  const ids = Array.from({ length: Limits.journalNotes }, () => randomUUID());
+  for (const id of ids)
+    await ok(write(rental, { id, note: 'An earlier note' }));
+  const app = await market.openApp({
+    as: rental.family,
+    path: `${rental.path}/journal`,
+  });
+  await addNote(app, 'One too many.');
+  await app.see('A journal holds 100 notes');
+  await app.tap('Fits the car: 4, Good');
+  await app.see('1 to sync');
+
+  await ok(rental.family.delete(`${rental.path}/entries/${ids[0]}`));
+  await app.tap('Try again');
+  await app.see('Synced');
+  const [{ notes, average }] = (await read(rental)).candidates;
+  expect([notes[0].note, average]).toEqual(['One too many.', 4]);
 });
 
 test('a declined card leaves the rental as it was, and another card keeps it', async () => {

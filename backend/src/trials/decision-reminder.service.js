@@ -8,8 +8,9 @@ import {
 } from '../common/deadlines/deadlines.service';
 import { NotificationsService } from '../notifications/notifications.service';
 import { formatDay } from '../rules/days';
-import { LinkType, OrderStatus } from '../rules/enums';
+import { LinkType } from '../rules/enums';
 import { askAt } from '../rules/trials/candidates';
+import { isWithFamily } from './trial-records';
 
 const KIND = 'trial_decision';
 
@@ -44,8 +45,8 @@ export class DecisionReminderService {
   #ask(orderId) {
     return this.db.transaction(async (tx) => {
       const order = await tx.one(sql`
-        SELECT "customerId", "end", "timeZone", lines FROM orders
-        WHERE id = ${orderId} AND status = ${OrderStatus.ACTIVE}`);
+        SELECT "customerId", "end", "timeZone", lines FROM orders o
+        WHERE id = ${orderId} AND ${isWithFamily}`);
       // The dates may have moved since this deadline was claimed.
       if (!order || new Date(askAt(order)) > this.clock.now()) return;
 

@@ -68,11 +68,11 @@ export class DecisionsService {
 
   async #turnDown(
     userId,
-    { id, orderId, itemId, stage, reserved },
+    { id, orderId, itemId, reserved },
     decision,
     requestId,
   ) {
-    if (reserved && stage === CandidateStage.TRYING) {
+    if (reserved) {
       await this.orders.perform({
         orderId,
         userId,

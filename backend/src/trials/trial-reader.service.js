@@ -5,7 +5,7 @@ import { empty, sql } from '../common/database/sql';
 import { readCursor, sequence, toPage, wholeList } from '../common/paging';
 import { flag } from '../common/validation/fields';
 import { OrdersService } from '../orders/orders.service';
-import { BlockReason, CandidateStage, OrderStatus } from '../rules/enums';
+import { BlockReason, CandidateStage } from '../rules/enums';
 import { notFound } from '../rules/problem';
 import {
   describeCandidate,
@@ -13,6 +13,7 @@ import {
   placesLeft,
 } from '../rules/trials/candidates';
 import { standingOf } from '../rules/trials/scores';
+import { isWithFamily } from './trial-records';
 
 // Of a criterion's scores, the one written last counts, in whatever order they arrived.
 const latestScores = sql`(
@@ -104,7 +105,7 @@ export class TrialReader {
     return this.db.one(sql`
       SELECT count(*) AS "decisionsDue"
       FROM orders o JOIN trial_candidates c ON c."orderId" = o.id
-      WHERE o."customerId" = ${userId} AND o.status = ${OrderStatus.ACTIVE}
+      WHERE o."customerId" = ${userId} AND ${isWithFamily}
         AND c.decision IS NULL
         AND o."end" - 1 <= (${this.clock.now()}::timestamptz AT TIME ZONE o."timeZone")::date`);
   }

@@ -1,10 +1,15 @@
 // Writes that checkout and the trial routes share. Each runs in the caller's transaction.
 import { randomUUID } from 'node:crypto';
 import { json, sql } from '../common/database/sql';
+import { OrderStatus } from '../rules/enums';
 import { Limits } from '../rules/limits';
 import { conflict, notFound } from '../rules/problem';
 import { FELL_THROUGH, placesLeft } from '../rules/trials/candidates';
 import { STARTERS } from '../rules/trials/starters';
+
+/** The family still has the gear of order `o`, as far as anybody has said. */
+export const isWithFamily = sql`(o.status = ${OrderStatus.ACTIVE}
+  AND (o."returnReport" ->> 'disputed') IS DISTINCT FROM 'false')`;
 
 export const placesTaken = (trialId) => sql`(
   SELECT count(*) FROM trial_candidates c JOIN orders o ON o.id = c."orderId"

@@ -247,6 +247,35 @@ describe('deciding', () => {
     expect((await read(rental)).candidates[0].decision).toBe('not_for_us');
   });
 
+  test('a family that has reported the return is not asked, and can still free the item', async () => {
+    const rental = await rent({ days: [0, 3] });
+    await server.passHours(24);
+    await server.act(rental.family, rental.order, 'return-report');
+    await server.passHours(24);
+    expect(await ok(rental.family.get('/trials/counts'))).toEqual({
+      decisionsDue: 0,
+    });
+    const { results } = await ok(rental.family.get('/notifications'));
+    expect(results.map(({ kind }) => kind)).not.toContain('trial_decision');
+
+    const trial = await ok(decide(rental, 'not_for_us'));
+    expect(trial.candidates).toMatchObject([
+      { stage: 'returned', reserved: false },
+    ]);
+  });
+
+  test('a candidate can be decided on after its return, but not after it was kept', async () => {
+    const returned = await rent();
+    const kept = await rent(joining(returned));
+    await server.act(returned.provider, returned.order, 'return');
+    expect(
+      (await ok(decide(returned, 'try_another'))).candidates[0].decision,
+    ).toBe('try_another');
+
+    await server.act(kept.family, kept.order, 'keep', { itemId: kept.item.id });
+    expect((await decide(kept, 'not_for_us')).body.code).toBe('already_kept');
+  });
+
   test('a family can turn down every candidate that it has had', async () => {
     const first = await rent();
     const second = await request(joining(first));

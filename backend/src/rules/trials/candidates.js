@@ -24,6 +24,7 @@ export const FELL_THROUGH = Object.keys(STAGE_OF_STATUS).filter(
   (status) => STAGE_OF_STATUS[status] === Stage.FELL_THROUGH,
 );
 
+const RESERVING = [OrderStatus.ACCEPTED, OrderStatus.ACTIVE];
 const ASKING_TIME = '09:00';
 
 /** When the family is asked to decide: the morning before the last day. */
@@ -55,14 +56,18 @@ export function groupBasket(items, category) {
 
 function stageOf(order, line) {
   if (line.kept) return Stage.KEPT;
-  // Support can also complete an order whose gear was never handed over.
-  const neverHad = order.status === OrderStatus.COMPLETED && !order.returnedOn;
-  return neverHad ? Stage.FELL_THROUGH : STAGE_OF_STATUS[order.status];
+  const stage = STAGE_OF_STATUS[order.status];
+  return stage === Stage.TRYING && order.returnReport?.disputed === false
+    ? Stage.RETURNED
+    : stage;
 }
 
 function actionsOf(order, line, stage, decision) {
   const isTrying = stage === Stage.TRYING;
   const hadGear = isTrying || stage === Stage.RETURNED || stage === Stage.KEPT;
+  // Support can also complete an order whose gear was never handed over.
+  const isInDoubt =
+    order.status === OrderStatus.COMPLETED && !order.returnedOn && !line.kept;
   const allowed = {
     [CandidateAction.JOURNAL]: hadGear,
     [CandidateAction.KEEP]:
@@ -74,9 +79,9 @@ function actionsOf(order, line, stage, decision) {
     [CandidateAction.TURN_DOWN]: hadGear && !decision,
     [CandidateAction.RENT_OR_BUY]:
       (isTrying || stage === Stage.RETURNED) &&
-      Boolean(line.keep || line.newPriceCents),
+      Boolean((isTrying && line.keep) || line.newPriceCents),
     [CandidateAction.SHARE_VERDICT]:
-      hadGear && Boolean(line.brand && line.model),
+      hadGear && !isInDoubt && Boolean(line.brand && line.model),
   };
   return Object.keys(allowed).filter((action) => allowed[action]);
 }
@@ -105,7 +110,7 @@ export function describeCandidate({ id, itemId, decision, barred }, order) {
     daysLeft,
     decision,
     decisionDue: stage === Stage.TRYING && !decision && daysLeft <= 1,
-    reserved: Boolean(line.reserved),
+    reserved: line.reserved && RESERVING.includes(order.status),
     rentPaidCents: isPaid ? line.rentCents : 0,
     salePriceCents: line.salePriceCents,
     keepCents: (line.kept ?? line.keep)?.keepCents ?? null,

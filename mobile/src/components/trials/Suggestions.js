@@ -37,7 +37,7 @@ export function Suggestions({ trial }) {
 
   return (
     <Section
-      title="Others to try"
+      title={trial.candidates.length > 0 ? 'Others to try' : 'Gear to try'}
       action={{
         label: 'Search',
         onPress: () => searchCategory(trial.category),

@@ -16,7 +16,7 @@ export const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
   chosen: { backgroundColor: colors.fill },
   failed: { backgroundColor: colors.badFill },
   word: { fontSize: 11, lineHeight: 14 },
-  thumb: { width: 72, height: 72, borderRadius: radius.button },
+  thumb: { width: 100, height: 100, borderRadius: radius.button },
   remove: { position: 'absolute', top: -space(2), right: -space(2) },
   noteHead: { marginVertical: -space(2), marginRight: -space(2) },
 }));

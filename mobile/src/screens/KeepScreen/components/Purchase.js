@@ -44,7 +44,10 @@ export function Purchase({ order, item }) {
   const footer = (
     <>
       {refusal && (
-        <Notice tone="bad" title="Nothing was charged, and your rental goes on">
+        <Notice
+          tone="bad"
+          title={refusal.code === 'card_declined' && 'Nothing was charged'}
+        >
           {refusal.message}
         </Notice>
       )}

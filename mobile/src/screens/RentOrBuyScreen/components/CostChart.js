@@ -108,7 +108,7 @@ export function CostChart({
               ))}
           </Svg>
         )}
-        {purchases.map(({ option, cents }) => (
+        {purchases.map(({ option, cents, breakEven }) => (
           <Text
             key={option}
             variant="caption"
@@ -116,7 +116,8 @@ export function CostChart({
             maxFontSizeMultiplier={1.2}
             style={{
               position: 'absolute',
-              right: INSET,
+              // On the side where the rent's line does not cross.
+              [breakEven?.day < days / 2 ? 'right' : 'left']: INSET,
               top: y(cents) + (cents === dearest ? -20 : 2),
             }}
           >

@@ -63,7 +63,11 @@ export function CandidateCard({ trial, candidate }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { id: candidateId, orderId, title, stage, failedMustHaves } = candidate;
-  const may = (action) => candidate.actions.includes(action);
+  // A rental can be cancelled after its handover, and what was written stays readable.
+  const hasEntries = candidate.scored > 0 || candidate.notes.length > 0;
+  const may = (action) =>
+    candidate.actions.includes(action) ||
+    (action === Action.JOURNAL && hasEntries);
   const tools = TOOLS.filter(({ actions }) => actions.some(may));
   const figures = figuresOf(candidate, may(Action.JOURNAL));
   const chip = candidateChip(candidate);
