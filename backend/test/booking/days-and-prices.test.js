@@ -76,12 +76,10 @@ describe('days', () => {
   });
 
   test('cutting a range leaves exactly the other days', () => {
-    const anyRange = fc
-      .tuple(fc.nat(12), fc.nat(12))
-      .map(([first, more]) => ({
-        start: addDays('2028-02-20', first),
-        end: addDays('2028-02-20', first + more),
-      }));
+    const anyRange = fc.tuple(fc.nat(12), fc.nat(12)).map(([first, more]) => ({
+      start: addDays('2028-02-20', first),
+      end: addDays('2028-02-20', first + more),
+    }));
     const daysOf = (range) =>
       Array.from({ length: countDays(range) }, (_, index) =>
         addDays(range.start, index),
