@@ -8,8 +8,6 @@ const DAY = 24 * HOUR;
 
 export const formatInstant = (instant, timeZone) =>
   format(wallClock(instant, timeZone), 'EEE d MMM, HH:mm');
-export const formatTime = (instant, timeZone) =>
-  format(wallClock(instant, timeZone), 'HH:mm');
 export const formatMonth = (instant) => format(wallClock(instant), 'MMMM yyyy');
 
 /** Rounds down, so that a deadline never looks later than it is. */

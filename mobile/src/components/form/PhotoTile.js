@@ -111,6 +111,9 @@ const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
     left: space(2),
     right: space(2),
     bottom: space(2),
+    height: 10,
+    borderWidth: 2,
+    borderColor: colors.outline,
   },
   retry: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import { useServerConfig } from '../../api/config';
 import { QueryBoundary, Screen } from '../../components/layout';
-import { SkeletonList } from '../../components/ui';
+import { Notice, SkeletonList } from '../../components/ui';
 import { ServerMode } from '../../generated/enums';
 import { DemoAccounts } from './components/DemoAccounts';
 import { GoogleButton } from './components/GoogleButton';
@@ -14,13 +14,19 @@ export default function SignInScreen() {
       header={false}
       footer={config.data && <GoogleButton google={config.data.google} />}
     >
-      <Welcome withPromises={config.isSuccess && !isSandbox} />
-      <QueryBoundary
-        query={config}
-        skeleton={<SkeletonList count={3} height={60} />}
-      >
-        {() => isSandbox && <DemoAccounts />}
-      </QueryBoundary>
+      <Welcome withPromises={!config.isLoading && !isSandbox} />
+      {config.isPaused && !config.data ? (
+        <Notice tone="waiting" icon="cloud-offline-outline">
+          Connect to the internet to sign in.
+        </Notice>
+      ) : (
+        <QueryBoundary
+          query={config}
+          skeleton={<SkeletonList count={3} height={60} />}
+        >
+          {() => isSandbox && <DemoAccounts />}
+        </QueryBoundary>
+      )}
     </Screen>
   );
 }

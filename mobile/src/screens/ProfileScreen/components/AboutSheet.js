@@ -23,6 +23,11 @@ const CREDITS = [
     subtitle: 'Icons, MIT licence',
     url: 'https://ionic.io/ionicons',
   },
+  {
+    title: 'IconPark',
+    subtitle: 'Drawings in the demo listings, Apache 2.0',
+    url: 'https://github.com/bytedance/IconPark',
+  },
 ];
 
 export function AboutSheet(props) {

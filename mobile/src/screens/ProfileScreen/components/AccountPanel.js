@@ -12,7 +12,7 @@ async function askToSignOut() {
   const agreed = await confirm({
     title: 'Sign out?',
     message:
-      'Drafts and unsent messages on this device will be removed. Your orders and chats stay in your account.',
+      'Drafts, unsent messages and unsynced journal entries on this device will be removed. Your orders and chats stay in your account.',
     confirmLabel: 'Sign out',
   });
   if (agreed) await signOut();
