@@ -52,3 +52,34 @@ jest.mock('expo-crypto', () => {
       crypto.createHash(algorithm).update(text).digest(encoding),
   };
 });
+
+jest.mock('react-native-maps', () => {
+  const { Component } = require('react');
+  const { View } = require('react-native');
+  class MapView extends Component {
+    animateToRegion = jest.fn();
+    render() {
+      return <View testID="map" {...this.props} />;
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: View,
+    Circle: View,
+    PROVIDER_GOOGLE: 'google',
+  };
+});
+
+// A list draws no rows until it has a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  };
+});
