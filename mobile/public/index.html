@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size, or its lists would lose their place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

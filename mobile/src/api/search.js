@@ -4,6 +4,7 @@ import { api } from './client';
 import { usePagedQuery } from './paging';
 
 const NEARBY_KM = 25;
+const FORGET_MS = 30_000;
 
 const commaList = (values) => values.join(',') || undefined;
 
@@ -29,13 +30,16 @@ function toParams({ area, range, filters }) {
  * One request feeds the list and the map: `firstPage` also has `pins` and, when
  * empty, `hints`. Each search has its own key, so a late answer cannot replace a newer one.
  */
-export function useStoreSearch(search) {
+export function useStoreSearch(search, { persist }) {
   const params = { ...toParams(search), include: 'pins,hints' };
   return usePagedQuery({
     queryKey: ['search', 'stores', params],
     path: '/stores',
     params,
     placeholderData: keepPreviousData,
+    // Earlier searches are large, and must not crowd orders out of the saved cache.
+    gcTime: FORGET_MS,
+    meta: { persist },
   });
 }
 

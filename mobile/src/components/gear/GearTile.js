@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Icon, Photo, Stack, Tappable, Text } from '../ui';
-import { gearLabel, gearPrice } from './gearPrice';
+import { gearPrice } from './gearPrice';
 
 export function GearPrice({ item, variant = 'strong' }) {
   const { amount, unit } = gearPrice(item);
@@ -15,37 +15,28 @@ export function GearPrice({ item, variant = 'strong' }) {
   );
 }
 
-/** The cover photo, with a badge on gear that can be bought after trying it. */
-export function GearPhoto({ item, style }) {
+/** Marks gear that can be bought after trying it. It lies over the top left of its parent. */
+export function KeepBadge({ style }) {
   const styles = useStyles();
   return (
-    <View>
-      <Photo url={item.photoUrl} thumb style={style} />
-      {item.keepable && (
-        <Stack row gap={1} style={styles.badge}>
-          <Icon name="sparkles" size={11} color="onFill" />
-          <Text
-            color="onFill"
-            maxFontSizeMultiplier={1.2}
-            style={styles.badgeText}
-          >
-            Try & keep
-          </Text>
-        </Stack>
-      )}
-    </View>
+    <Stack row gap={1} style={[styles.badge, style]}>
+      <Icon name="sparkles" size={11} color="onFill" />
+      <Text color="onFill" maxFontSizeMultiplier={1.2} style={styles.badgeText}>
+        Try & keep
+      </Text>
+    </Stack>
   );
 }
 
 export function GearTile({ item, caption, dimmed, width, onPress }) {
   const styles = useStyles();
   return (
-    <Tappable
-      label={gearLabel(item, caption)}
-      onPress={onPress}
-      style={[styles.tile, { width }]}
-    >
-      <GearPhoto item={item} style={[styles.photo, dimmed && styles.dimmed]} />
+    <Tappable onPress={onPress} style={[styles.tile, { width }]}>
+      <Photo
+        url={item.photoUrl}
+        thumb
+        style={[styles.photo, dimmed && styles.dimmed]}
+      />
       <View>
         <Text variant="label" numberOfLines={2}>
           {item.title}
@@ -57,6 +48,7 @@ export function GearTile({ item, caption, dimmed, width, onPress }) {
           </Text>
         )}
       </View>
+      {item.keepable && <KeepBadge />}
     </Tappable>
   );
 }

@@ -6,15 +6,3 @@ export function gearPrice({ totalCents, pricePerDayCents, currency }) {
     ? { amount: formatMoneyShort(pricePerDayCents, currency), unit: 'a day' }
     : { amount: formatMoney(totalCents, currency), unit: 'total' };
 }
-
-export function gearLabel(item, ...more) {
-  const { amount, unit } = gearPrice(item);
-  return [
-    item.title,
-    `${amount} ${unit}`,
-    item.keepable && 'Try & keep',
-    ...more,
-  ]
-    .filter(Boolean)
-    .join(', ');
-}

@@ -28,6 +28,7 @@ const provider =
     : undefined;
 const CENTRED = { x: 0.5, y: 0.5 };
 const MOVE_MS = 300;
+const NO_INSETS = { top: 0, bottom: 0 };
 
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -39,10 +40,10 @@ const regionOf = (camera, { width, height }) => ({
 
 function SizedMap({
   ref,
-  size,
+  frame,
   label,
   focus,
-  insets,
+  insets = NO_INSETS,
   origin,
   circle,
   pins = [],
@@ -53,14 +54,21 @@ function SizedMap({
   // Only Google's map says whether a move was a gesture, so touches are noted here.
   const movedByUser = useRef(false);
   const customMapStyle = useMemo(() => googleStyle(theme), [theme]);
-  const focusRegion = regionOf(cameraFor(focus, size, insets), size);
+  // The padding keeps Google's logo in sight, and regions describe what lies inside it.
+  const size = {
+    width: frame.width,
+    height: frame.height - insets.top - insets.bottom,
+  };
+  const focusRegion = regionOf(cameraFor(focus, size), size);
 
-  const showFocus = useEffectEvent(() => {
+  function showFocus() {
     movedByUser.current = false;
     map.current.animateToRegion(focusRegion, MOVE_MS);
-  });
+  }
+
+  const onNewFocus = useEffectEvent(showFocus);
   useEffect(() => {
-    showFocus();
+    onNewFocus();
   }, [focus]);
 
   useImperativeHandle(ref, () => ({
@@ -90,6 +98,8 @@ function SizedMap({
       provider={provider}
       style={StyleSheet.absoluteFill}
       initialRegion={focusRegion}
+      mapPadding={{ ...insets, left: 0, right: 0 }}
+      onMapReady={showFocus}
       customMapStyle={customMapStyle}
       userInterfaceStyle={theme.dark ? 'dark' : 'light'}
       rotateEnabled={false}
@@ -144,7 +154,7 @@ export function GearMap(props) {
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {size?.width > 0 && <SizedMap size={size} {...props} />}
+      {size?.width > 0 && <SizedMap frame={size} {...props} />}
     </View>
   );
 }

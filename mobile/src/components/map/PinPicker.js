@@ -6,6 +6,7 @@ import { makeStyles } from '../../theme';
 import { CitySheet } from '../places/CitySheet';
 import { Icon, IconButton, Stack } from '../ui';
 import { GearMap } from './GearMap';
+import { MAX_ZOOM, MIN_ZOOM } from './geometry';
 
 const STREET_KM = 1;
 const CITY_KM = 3;
@@ -49,7 +50,10 @@ export function PinPicker({
 
   const zoomBy = (steps) =>
     view.current &&
-    map.current.zoomTo({ ...view.current, zoom: view.current.zoom + steps });
+    map.current.zoomTo({
+      ...view.current,
+      zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, view.current.zoom + steps)),
+    });
 
   return (
     <View style={[styles.frame, { height }]}>

@@ -115,9 +115,21 @@ function CityFinder({ onChoose, onLocate, recent = [], locationFailure }) {
               onPress={locate}
             />
           </View>
-          <CityRows cities={recent} icon="time-outline" onChoose={onChoose} />
+          <CityRows
+            cities={recent}
+            icon="time-outline"
+            onChoose={onChoose}
+          />{' '}
         </View>
       )}
+      <Text
+        variant="caption"
+        color="quiet"
+        align="center"
+        style={styles.credit}
+      >
+        Place names from GeoNames, CC BY 4.0
+      </Text>
     </View>
   );
 }
@@ -133,6 +145,7 @@ export function CitySheet({ visible, title, onClose, ...finder }) {
 
 const useStyles = makeStyles(({ space }) => ({
   // Tall enough for every suggestion, so that the field stays put while typing.
-  finder: { minHeight: 700, gap: space(3) },
+  finder: { minHeight: 710, gap: space(3) },
+  credit: { marginTop: 'auto' },
   rows: { marginHorizontal: -space(4) },
 }));

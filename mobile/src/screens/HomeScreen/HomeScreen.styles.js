@@ -8,7 +8,7 @@ export const useStyles = makeStyles(
   ({ colors, radius, shadow, space, tabBar }) => ({
     fill: { flex: 1 },
     layer: StyleSheet.absoluteFill,
-    hidden: { display: 'none' },
+
     untouchable: { pointerEvents: 'box-none' },
     controls: { zIndex: 1, gap: space(1), pointerEvents: 'box-none' },
     solidControls: {

@@ -18,6 +18,7 @@ import { ResultsMap } from './components/ResultsMap';
 import { SearchCapsule } from './components/SearchCapsule';
 import { StoreList } from './components/StoreList';
 import { RESULTS_HEIGHT, useStyles } from './HomeScreen.styles';
+import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 const CONTROLS_HEIGHT = 116;
 
@@ -37,7 +38,9 @@ function Search({ place }) {
     setRange,
   } = useSearch();
   const area = mapArea ?? { lat: place.lat, lng: place.lng, radiusKm };
-  const query = useStoreSearch({ area, range, filters });
+  const query = useStoreSearch({ area, range, filters }, { persist: !mapArea });
+
+  useRefreshOnReturn(query);
 
   const [listed, setListed] = useState(false);
   const [sheet, setSheet] = useState(null);
@@ -86,7 +89,7 @@ function Search({ place }) {
         <QuickFilters onSearchGear={() => setSheet('gear')} />
       </View>
 
-      <View style={[styles.layer, listed && styles.hidden]}>
+      <View aria-hidden={listed} inert={listed} style={styles.layer}>
         <ResultsMap
           place={place}
           area={area}

@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 import { MAX_ZOOM } from '../../components/map/geometry';
 
-// In pixels of a 256-pixel tile: about the width of a pin.
-const OPTIONS = { radius: 44, extent: 256, maxZoom: MAX_ZOOM };
+const PIN_SPACING_PX = 44;
 const WHOLE_WORLD = [-180, -90, 180, 90];
 
 const toFeature = (store) => ({
@@ -17,11 +16,19 @@ const toFeature = (store) => ({
  * Stores in one grid cell never split, and have no `splitZoom`.
  */
 export function useClusters(stores, zoom) {
+  // Supercluster knows whole zoom levels; the rest of the zoom goes into its radius.
+  const level = Math.floor(zoom);
+  const fraction = zoom - level;
   const index = useMemo(
-    () => new Supercluster(OPTIONS).load(stores.map(toFeature)),
-    [stores],
+    () =>
+      new Supercluster({
+        radius: PIN_SPACING_PX / 2 ** fraction,
+        extent: 256,
+        minZoom: level,
+        maxZoom: MAX_ZOOM,
+      }).load(stores.map(toFeature)),
+    [stores, level, fraction],
   );
-  const level = Math.round(zoom);
   return useMemo(
     () =>
       index
@@ -33,7 +40,7 @@ export function useClusters(stores, zoom) {
           const members = index
             .getLeaves(id, Infinity)
             .map((leaf) => leaf.properties);
-          const splitZoom = index.getClusterExpansionZoom(id);
+          const splitZoom = index.getClusterExpansionZoom(id) + fraction;
           return {
             id: `${members[0].id}+${members.length}`,
             lat,
@@ -42,6 +49,6 @@ export function useClusters(stores, zoom) {
             splitZoom: splitZoom <= MAX_ZOOM ? splitZoom : null,
           };
         }),
-    [index, level],
+    [index, level, fraction],
   );
 }

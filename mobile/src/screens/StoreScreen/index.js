@@ -1,3 +1,4 @@
+import { useStoreItems } from '../../api/items';
 import { useStore } from '../../api/stores';
 import { BasketButton } from '../../components/basket/BasketButton';
 import { QueryBoundary, Screen } from '../../components/layout';
@@ -24,6 +25,7 @@ export default function StoreScreen({ route, navigation }) {
   const query = useStore(storeId);
   const store = query.error?.status === 404 ? undefined : query.data;
   const range = start && end ? { start, end } : null;
+  const gear = useStoreItems(storeId, range ?? {});
 
   const share = () =>
     shareText(
@@ -62,7 +64,7 @@ export default function StoreScreen({ route, navigation }) {
       title={store?.isOwn ? 'Your store' : 'Store'}
       actions={actions}
       footer={store && footer}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), gear.refetch()])}
     >
       <QueryBoundary query={query}>
         {() => (
@@ -75,7 +77,7 @@ export default function StoreScreen({ route, navigation }) {
               </Notice>
             )}
             <GearGrid
-              storeId={storeId}
+              query={gear}
               range={range}
               onChangeRange={(next) =>
                 navigation.setParams({ start: next?.start, end: next?.end })

@@ -20,9 +20,9 @@ const outlinesQuery = {
 /** A soft patch, as large as the town's people would need. */
 function builtUpPatch({ lat, lng, population }, nearLng, color) {
   const metres =
-    2600 * Math.sqrt(population / (Math.PI * PEOPLE_PER_KM2)) + 1000;
+    2400 * Math.sqrt(population / (Math.PI * PEOPLE_PER_KM2)) + 1200;
   const patch = document.createElementNS('http://www.w3.org/2000/svg', 'svg');
-  patch.style.background = `radial-gradient(closest-side, ${color} 45%, ${color}00)`;
+  patch.style.background = `radial-gradient(closest-side, ${color}88, ${color}55 50%, ${color}00)`;
   return L.svgOverlay(
     patch,
     L.latLng(lat, lngNear(lng, nearLng)).toBounds(metres),

@@ -3,9 +3,9 @@ import { useImperativeHandle } from 'react';
 import { useTownsAround } from '../../../api/places';
 import { MapPin, OriginDot } from '../MapPin';
 import { Ground } from './Ground.web';
+import { Labels } from './Labels.web';
 import { LeafletMarker } from './LeafletMarker.web';
-import { Rings } from './Rings.web';
-import { TownLabels } from './TownLabels.web';
+import { Ring, ringsFor } from './Rings.web';
 import { useLeaflet } from './useLeaflet.web';
 
 const FILL = {
@@ -18,11 +18,15 @@ const NO_TOWNS = [];
 
 function Layers({ map, view, origin, circle, pins = [] }) {
   const towns = useTownsAround(view).data ?? NO_TOWNS;
+  const rings = ringsFor(view, origin, circle);
   return (
     <>
       <Ground map={map} view={view} towns={towns} />
-      <Rings map={map} view={view} origin={origin} circle={circle} />
-      <TownLabels
+      {rings.map((ring) => (
+        <Ring key={ring.id} map={map} {...ring} />
+      ))}
+      <Labels
+        rings={rings}
         map={map}
         view={view}
         towns={towns}
@@ -40,6 +44,7 @@ function Layers({ map, view, origin, circle, pins = [] }) {
           map={map}
           point={pin}
           label={pin.label}
+          raised={pin.selected}
           onPress={pin.onPress}
         >
           <MapPin {...pin} />

@@ -14,6 +14,7 @@ export function LeafletMarker({
   map,
   point,
   label,
+  raised,
   pane = 'markerPane',
   onPress,
   children,
@@ -22,6 +23,7 @@ export function LeafletMarker({
   const { lat } = point;
   const lng = lngNear(point.lng, Math.round(map.getCenter().lng));
   const interactive = Boolean(onPress);
+  const zIndexOffset = (interactive ? 1000 : 0) + (raised ? 1000 : 0);
   const press = useEffectEvent(() => onPress());
 
   useEffect(() => {
@@ -30,14 +32,14 @@ export function LeafletMarker({
       pane,
       interactive,
       keyboard: false,
-      zIndexOffset: interactive ? 1000 : 0,
+      zIndexOffset,
     });
     // Leaflet's click, unlike the browser's, does not follow a drag that began on the marker.
     marker.on('click', () => press()).addTo(map);
     return () => {
       marker.remove();
     };
-  }, [map, element, lat, lng, pane, interactive]);
+  }, [map, element, lat, lng, pane, interactive, zIndexOffset]);
 
   function pressByKey(event) {
     if (event.key === 'Enter' || event.key === ' ') onPress();

@@ -1,7 +1,7 @@
 import { gearOf } from '../../../api/search';
-import { GearPhoto, GearPrice } from '../../../components/gear/GearTile';
-import { gearLabel } from '../../../components/gear/gearPrice';
-import { Rating, Stack, Tappable, Text } from '../../../components/ui';
+import { GearPrice, KeepBadge } from '../../../components/gear/GearTile';
+
+import { Photo, Rating, Stack, Tappable, Text } from '../../../components/ui';
 import { makeStyles } from '../../../theme';
 import { formatDistance } from '../../../utils/text';
 import { useOpenResult } from '../useOpenResult';
@@ -13,25 +13,24 @@ export const MAP_CARD_HEIGHT = 112;
 export function MapCard({ store, width }) {
   const styles = useStyles();
   const { openItem, fillBasket } = useOpenResult();
-  const [cheapest] = gearOf(store);
+  const [first] = gearOf(store);
   const basket = basketSummary(store);
-  const shown = basket ? { ...cheapest, ...basket, keepable: false } : cheapest;
+  const shown = basket ? { ...first, ...basket, keepable: false } : first;
   const storeName = store.isOwn ? 'Your store' : store.name;
   const more = store.matchCount - (basket?.count ?? 1);
 
   return (
     <Tappable
-      label={gearLabel(shown, storeName, formatDistance(store.distanceKm))}
-      onPress={() => (basket ? fillBasket(store) : openItem(cheapest))}
+      onPress={() => (basket ? fillBasket(store) : openItem(first))}
       style={[styles.card, { width }]}
     >
-      <GearPhoto item={shown} style={styles.photo} />
+      <Photo url={shown.photoUrl} thumb style={styles.photo} />
       <Stack grow gap={0.5}>
         <Text variant="strong" numberOfLines={1}>
           {shown.title}
         </Text>
         <Text variant="caption" color="quiet" numberOfLines={1}>
-          {more > 0 ? `+${more} more at ${storeName}` : storeName}
+          {more > 0 ? `${storeName} · ${more} more` : storeName}
         </Text>
         <Stack row gap={1}>
           <Rating average={store.ratingAvg} count={store.ratingCount} />
@@ -46,6 +45,7 @@ export function MapCard({ store, width }) {
         </Stack>
         <GearPrice item={shown} variant="header" />
       </Stack>
+      {shown.keepable && <KeepBadge style={styles.badge} />}
     </Tappable>
   );
 }
@@ -64,5 +64,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.panel,
   },
   photo: { width: 96, height: 96, borderRadius: 14 },
+  badge: { top: 11, left: 11 },
   distance: { flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button, Panel, Skeleton, Text } from '../../../components/ui';
+import { Limits } from '../../../generated/limits';
 import { makeStyles, useTheme } from '../../../theme';
 import { MapCard, MAP_CARD_HEIGHT } from './MapCard';
 import { NO_RESULTS, WaysOut } from './NoResults';
@@ -90,6 +91,11 @@ function Content({ query, onSelect, onChangePlace }) {
         aria-busy={isPlaceholderData}
         style={isPlaceholderData && styles.stale}
       >
+        {data.firstPage.pins.length === Limits.mapPins && (
+          <Text variant="caption" color="onFill" style={styles.crowded}>
+            The nearest {Limits.mapPins} stores are pinned
+          </Text>
+        )}
         <Cards query={query} onSelect={onSelect} />
       </View>
     );
@@ -117,7 +123,15 @@ export function MapResults(props) {
   );
 }
 
-const useStyles = makeStyles(({ tabBar }) => ({
+const useStyles = makeStyles(({ colors, radius, space, tabBar }) => ({
+  crowded: {
+    alignSelf: 'center',
+    marginBottom: GAP,
+    paddingHorizontal: space(3),
+    paddingVertical: space(1),
+    borderRadius: radius.button,
+    backgroundColor: colors.overlay,
+  },
   frame: { paddingBottom: GAP },
   inset: { marginHorizontal: tabBar.inset },
   stale: { opacity: 0.7 },

@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { gearOf } from '../../../api/search';
 import { GearShelf } from '../../../components/gear/GearShelf';
-import { GearPhoto, GearPrice } from '../../../components/gear/GearTile';
-import { gearLabel } from '../../../components/gear/gearPrice';
+import { GearPrice, KeepBadge } from '../../../components/gear/GearTile';
+
 import {
   Divider,
   Icon,
+  Photo,
   Rating,
   Stack,
   StatusChip,
@@ -19,24 +20,21 @@ import { formatDistance } from '../../../utils/text';
 import { useOpenResult } from '../useOpenResult';
 import { BasketOffer } from './BasketOffer';
 
-const categoryOf = (item) => categories[item.category].label;
-
 function OnlyMatch({ item, onPress }) {
   const styles = useStyles();
   return (
-    <Tappable label={gearLabel(item)} onPress={onPress} style={styles.only}>
-      <View style={styles.onlyPhoto}>
-        <GearPhoto item={item} style={styles.photo} />
-      </View>
+    <Tappable onPress={onPress} style={styles.only}>
+      <Photo url={item.photoUrl} thumb style={styles.photo} />
       <Stack grow gap={1}>
-        <Text variant="overline" color="quiet">
-          {categoryOf(item)}
-        </Text>
         <Text variant="strong" numberOfLines={2}>
           {item.title}
         </Text>
+        <Text variant="overline" color="quiet">
+          {categories[item.category].label}
+        </Text>
         <GearPrice item={item} variant="header" />
       </Stack>
+      {item.keepable && <KeepBadge />}
     </Tappable>
   );
 }
@@ -72,11 +70,7 @@ export const StoreCard = memo(function StoreCard({ store }) {
       {store.basket && <BasketOffer store={store} style={styles.inset} />}
       <View style={styles.inset}>
         <Divider />
-        <Tappable
-          label={`${store.name}, ${store.isOwn ? 'your store, ' : ''}${facts}`}
-          onPress={() => openStore(store)}
-          style={styles.store}
-        >
+        <Tappable onPress={() => openStore(store)} style={styles.store}>
           <Stack grow gap={0}>
             <Text variant="strong" numberOfLines={1}>
               {store.name}
@@ -114,10 +108,10 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space(3),
-    paddingHorizontal: space(3),
+    marginHorizontal: space(3),
   },
-  onlyPhoto: { width: 140, maxWidth: '45%' },
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.button },
+
+  photo: { width: 140, aspectRatio: 4 / 3, borderRadius: radius.button },
   store: {
     minHeight: 60,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useStoreItems } from '../../../api/items';
+
 import { DatesSheet } from '../../../components/calendar/DatesSheet';
 import { GearTile } from '../../../components/gear/GearTile';
 import { QueryBoundary } from '../../../components/layout';
@@ -17,10 +17,10 @@ const toTile = (item) => ({
   keepable: item.salePriceCents !== null,
 });
 
-export function GearGrid({ storeId, range, onChangeRange }) {
+export function GearGrid({ query, range, onChangeRange }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const query = useStoreItems(storeId, range ?? {});
+
   const [choosing, setChoosing] = useState(false);
 
   function tileOf(item) {
