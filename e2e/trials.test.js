@@ -3,6 +3,7 @@ import { Limits } from '../backend/src/rules/limits';
 import { ok } from '../backend/test/support/caller';
 import { trialFixtures } from '../backend/test/trials/trial-fixtures';
 import { useMarketplace } from './support';
+import { addNote } from './support/journal';
 
 const market = useMarketplace({ demo: false });
 const { listStroller, rent, write, score, read } = trialFixtures(market);
@@ -15,17 +16,6 @@ async function pay(app, total) {
   await app.tap(`Continue to payment · ${total}`);
   await app.tap('Send request');
   await app.see('Open your trial');
-}
-
-async function addNote(app, text, { photo } = {}) {
-  await app.tap('Add a note');
-  await app.fill('What did you notice?', text);
-  if (photo) {
-    await app.tap('Add a photo');
-    await app.choosePhotos(() => app.tap('Choose from library'));
-    await app.control('Remove photo 1').waitFor();
-  }
-  await app.tap('Save note');
 }
 
 test('a family tries two strollers from two stores, keeps one and returns the other', async () => {

@@ -76,5 +76,39 @@ export function trialFixtures(market) {
 
   const read = ({ family, trial }) => ok(family.get(`/trials/${trial.id}`));
 
-  return { listStroller, request, rent, write, score, read };
+  const joining = ({ family, trial }) => ({ family, trialId: trial.id });
+
+  async function isFreeLater({ item }) {
+    const other = await market.signIn();
+    const { status } = await other.post('/orders/quote', {
+      itemIds: [item.id],
+      ...(await market.days(30, 32)),
+    });
+    return status === 200;
+  }
+
+  /** Pays for a trial and answers with what placing its order answered. */
+  async function place(family, items, details) {
+    const basket = {
+      itemIds: items.map(({ id }) => id),
+      ...(await market.days(0, 6)),
+      trial: true,
+    };
+    const { paymentIntentId } = await ok(
+      family.post('/payments/intent', { ...basket, card: 'card_ok' }),
+    );
+    return family.post('/orders', { ...basket, paymentIntentId, ...details });
+  }
+
+  return {
+    listStroller,
+    request,
+    rent,
+    joining,
+    place,
+    isFreeLater,
+    write,
+    score,
+    read,
+  };
 }
