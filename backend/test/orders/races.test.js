@@ -68,7 +68,7 @@ const RIVAL_MOVES = {
   ],
   'an owner block': [
     ({ provider, item, order }) =>
-      provider.post(`/items/${item.id}/blocks`, {
+      provider.post(`/items/${item.id}/block`, {
         start: order.end,
         end: order.end,
       }),
@@ -84,9 +84,11 @@ test.each(Object.keys(RIVAL_MOVES))(
     for (let duel = 0; duel < DUELS; duel += 1) {
       const scene = await Scene.requested(server);
       const moves = [() => scene.try('provider', 'accept'), () => move(scene)];
-      await Promise.all(
+      const answers = await Promise.all(
         (duel % 2 ? moves : moves.reverse()).map((start) => start()),
       );
+      for (const { status } of answers.filter(Boolean))
+        expect([200, 201, 409]).toContain(status);
 
       const { status, timeline } = await scene.seenBy('family');
       const [charged, refunded, held] = await scene.card();
