@@ -4,16 +4,7 @@ import { requestRules } from '../../generated/requestRules';
 import { haptics } from '../../services/haptics';
 import { dropDraft, readDraft, saveDraft } from '../../state/drafts';
 import { toast } from '../../state/toasts';
-
-// A draft holds only what was changed, so it never brings back old values of other fields.
-function changesOf(values, defaults) {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(defaults[name]),
-    ),
-  );
-}
+import { changedFields } from '../../utils/changedFields';
 
 export function useAppForm({ rules, defaultValues, draftKey }) {
   const [defaults] = useState(defaultValues);
@@ -26,11 +17,12 @@ export function useAppForm({ rules, defaultValues, draftKey }) {
   useEffect(() => {
     if (!draftKey) return undefined;
     // Submitting also notifies, with the same values, and must not save a cleared draft again.
-    let saved = JSON.stringify(changesOf(form.getValues(), defaults));
+    let saved = JSON.stringify(changedFields(form.getValues(), defaults));
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        const changes = changesOf(values, defaults);
+        // Only changes, so that a draft never brings back old values of other fields.
+        const changes = changedFields(values, defaults);
         if (JSON.stringify(changes) === saved) return;
         saved = JSON.stringify(changes);
         saveDraft(draftKey, JSON.parse(saved));
