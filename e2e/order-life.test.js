@@ -166,6 +166,23 @@ test('a half-written problem survives a reload, and a part refund settles it', a
   expect((await market.ledger(scene.customer)).refundedCents).toBe(550);
 });
 
+test('a provider closes their own problem, then cancels with a full refund', async () => {
+  const scene = await orderAfter(market, ['accept'], TOMORROW);
+  await market.moveClockTo(scene.order.startsAt);
+  await market.act(scene.provider, scene.order, 'problem', {
+    reason: 'no_show',
+  });
+  const store = await openOrder(market, scene.provider, scene.order);
+  await store.tap('It is settled');
+  await store.tap('Close the problem');
+  await store.gone('A problem is open');
+
+  await store.tap('Cancel order');
+  await store.see('Refund to the family');
+  await store.tap('Yes, cancel it');
+  await store.see("€16.50 went back to the family's card.");
+});
+
 test('a disputed return goes to support, and either side can add photos', async () => {
   const scene = await orderAfter(market, ['accept', 'handover'], TOMORROW);
   await market.act(scene.customer, scene.order, 'return-report');

@@ -190,6 +190,25 @@ test('the family approves an offer of other dates, seeing its price first', asyn
   });
 });
 
+test('an offer is withdrawn from the inbox, and the unanswered request expires on both screens', async () => {
+  const { provider, customer, order } = await requestedOrder(market);
+  await market.act(provider, order, 'changes', await market.days(6, 8));
+  const [family, store] = await Promise.all([
+    openOrder(market, customer, order),
+    openInbox(provider),
+  ]);
+  await store.tap('Withdraw the proposal');
+  await store.tap('Withdraw');
+  await family.see('Waiting for an answer');
+  await store.tap('Accept');
+
+  await market.passHours(24);
+  await family.see('The request ran out of time');
+  await store.see('No requests waiting');
+  await store.gone('Accept and charge');
+  expect(await market.ledger(customer)).toEqual(NOTHING_PAID);
+});
+
 test('an offer that is replaced while the family confirms it charges nothing', async () => {
   const { provider, customer, order } = await requestedOrder(market);
   await market.act(provider, order, 'changes', await market.days(6, 8));
