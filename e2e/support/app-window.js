@@ -1,6 +1,9 @@
 const path = require('node:path');
 const { plainPhoto } = require('../../backend/test/support/marketplace');
 const { fromRoot } = require('../../scripts/lib/paths');
+const { findMisfits } = require('./misfits');
+
+const { findLayoutFaults } = require('./layout-faults');
 
 const SCREENSHOTS = fromRoot('e2e/screenshots');
 const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'];
@@ -67,6 +70,12 @@ class AppWindow {
     return this.page.context().setOffline(offline);
   }
 
+  /** The browser's own font size setting; the app reads it when it loads. */
+  async doubleTextSize() {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  }
+
   /** Answers the file dialog that `open` brings up. */
   async choosePhotos(open, count = 1) {
     const buffer = await plainPhoto();
@@ -107,6 +116,20 @@ class AppWindow {
         ),
       );
     if (findings.length > 0) throw new Error(findings.join('\n\n'));
+  }
+
+  /** Throws if a control is under 44 px, or anything sticks out of the window's side. */
+  async checkFit() {
+    await this.#settle();
+    const misfits = await this.page.evaluate(findMisfits, CONTROL_ROLES);
+    if (misfits.length > 0) throw new Error(misfits.join('\n'));
+  }
+
+  /** `checkAccess`, and throws on a small or nameless control, or on text past the window's side. */
+  async checkScreen() {
+    await this.checkAccess();
+    const faults = await this.page.evaluate(findLayoutFaults);
+    if (faults.length > 0) throw new Error(faults.join('\n'));
   }
 
   /** Waits out fonts, pictures and fades, which would spoil a picture or a contrast reading. */

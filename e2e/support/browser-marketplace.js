@@ -46,6 +46,7 @@ class BrowserMarketplace extends Marketplace {
     width = 390,
     height = 844,
     theme = 'dark',
+    largeText = false,
     ...browserOptions
   } = {}) {
     const caller = as ?? (name && (await this.signIn(name)));
@@ -75,6 +76,7 @@ class BrowserMarketplace extends Marketplace {
       if (isElsewhere(new URL(request.url())))
         app.faults.push(`The app asked for ${request.url()}`);
     });
+    if (largeText) await app.doubleTextSize();
     await app.goto(path);
     return app;
   }

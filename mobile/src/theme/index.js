@@ -1,6 +1,15 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 import { ThemeChoice, useThemeChoice } from '../state/themeChoice';
+import { useTextScale } from './textScale';
 import { darkTheme, lightTheme } from './themes';
+
+export { scaleText } from './textScale';
+
+export const MAX_TEXT_SCALE = 2;
+const LARGE_TEXT_SCALE = 1.4;
+
+/** True when text is so large that what stood side by side should be stacked. */
+export const useLargeText = () => useTextScale() > LARGE_TEXT_SCALE;
 
 export function useTheme() {
   const choice = useThemeChoice((state) => state.choice);

@@ -1,6 +1,6 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles, MAX_TEXT_SCALE, scaleText, useTheme } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
 import { RevealContext } from '../ui/RevealingScroll';
 
@@ -51,12 +51,15 @@ export function Input({
         aria-label={label}
         aria-invalid={invalid}
         multiline={multiline}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={theme.colors.quiet}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
-        style={[styles.input, multiline && styles.multiline]}
+        style={scaleText(
+          [styles.input, multiline && styles.multiline],
+          MAX_TEXT_SCALE,
+        )}
         {...props}
       />
       {trailing}

@@ -23,7 +23,7 @@ export function Avatar({ url, name, size = 44 }) {
       {initials ? (
         <Text
           color="accent"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{
             fontSize: size * 0.38,
             lineHeight: size * 0.5,

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../../theme';
+import { MAX_TEXT_SCALE, scaleText, useTheme } from '../../theme';
 
 const HEADINGS = ['title', 'detail', 'section', 'header'];
 
@@ -9,6 +9,7 @@ export function Text({
   color = 'text',
   align,
   plain,
+  maxFontSizeMultiplier = MAX_TEXT_SCALE,
   style,
   ...props
 }) {
@@ -16,12 +17,15 @@ export function Text({
   return (
     <NativeText
       role={HEADINGS.includes(variant) && !plain ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
-      style={[
-        theme.type[variant],
-        { color: theme.colors[color], textAlign: align },
-        style,
-      ]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={scaleText(
+        [
+          theme.type[variant],
+          { color: theme.colors[color], textAlign: align },
+          style,
+        ],
+        maxFontSizeMultiplier,
+      )}
       {...props}
     />
   );
