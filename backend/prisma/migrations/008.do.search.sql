@@ -14,11 +14,18 @@ ALTER TABLE stores ADD COLUMN "earthPosition" cube
   GENERATED ALWAYS AS (earth_position("publicLat", "publicLng")) STORED;
 CREATE INDEX stores_by_position ON stores USING gist ("earthPosition") WHERE status = 'active';
 
+-- In a database with the C locale, lower() knows only A to Z.
+CREATE FUNCTION lower_anywhere(words text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN translate(lower(words),
+    'ÆØŒÐĐÞŁАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЄІЈЉЊЋЂЏҐΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩς',
+    'æøœðđþłабвгдежзиклмнопрстуфхцчшщъыьэюяєіјљњћђџґαβγδεζηθικλμνξοπρστυφχψωσ');
+
 -- Lower-case words without accents, a space on each side of each.
 -- src/search/words.js does the same to what is typed.
 ALTER TABLE items ADD COLUMN "searchText" text GENERATED ALWAYS AS (
   ' ' || left(regexp_replace(
-    replace(lower(regexp_replace(
+    replace(lower_anywhere(regexp_replace(
       normalize(title || ' ' || coalesce(brand, '') || ' ' || coalesce(model, ''), NFKD),
       '[\u0300-\u036f\ufe0f''’]', '', 'g')), 'ß', 'ss'),
     '[-–—\s,.;:!?/()"“”]+', ' ', 'g'), 400) || ' '

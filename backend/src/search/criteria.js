@@ -4,7 +4,8 @@ import { Limits } from '../rules/limits';
 import { invalid } from '../rules/problem';
 import { readWords } from './words';
 
-function rangeOf({ start, end }) {
+/** The dates of a query, or null without any. */
+export function rangeOf({ start, end }) {
   if (!start && !end) return null;
   if (!start || !end)
     throw invalid({

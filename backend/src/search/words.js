@@ -42,6 +42,7 @@ export const wordsOf = (text) =>
     .replace(/[\u0300-\u036f]|[\ufe0f'’]/g, '')
     .toLowerCase()
     .replaceAll('ß', 'ss')
+    .replaceAll('ς', 'σ')
     .split(/[-–—\s,.;:!?/()"“”]+/)
     .filter(Boolean);
 

@@ -5,6 +5,7 @@ import {
   choice,
   Day,
   Decimal,
+  Field,
   Flag,
   Latitude,
   List,
@@ -17,6 +18,13 @@ import { Limits } from '../../rules/limits';
 export const Extra = { PINS: 'pins', HINTS: 'hints' };
 
 const optional = true;
+
+// In a query string, a plus sign that was not escaped reads as a space.
+const band = choice(AgeBand);
+const ageBand = {
+  ...band,
+  clean: (value) => (value === '5 ' ? AgeBand.YEARS_5_UP : band.clean(value)),
+};
 
 export class SearchQuery extends PageQuery {
   @Latitude()
@@ -39,7 +47,7 @@ export class SearchQuery extends PageQuery {
   @Day({ optional })
   end;
 
-  @Choice(AgeBand, { optional })
+  @Field(ageBand, { optional })
   age;
 
   @List(choice(Tag), {

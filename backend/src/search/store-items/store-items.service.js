@@ -5,23 +5,10 @@ import { Database } from '../../common/database/database';
 import { empty, sql } from '../../common/database/sql';
 import { newestFirst, toItemPage } from '../../items/item-reader.service';
 import { itemView } from '../../items/item-views';
-import { lengthObstacles } from '../../rules/availability';
-import { refusalFor } from '../../rules/obstacle-refusal';
 import { priceBasket } from '../../rules/prices';
-import { invalid, notFound } from '../../rules/problem';
+import { notFound } from '../../rules/problem';
 import { canSeeStore } from '../../stores/store-views';
-
-function rangeOf({ start, end }) {
-  if (!start && !end) return null;
-  if (!start || !end) {
-    throw invalid({
-      [start ? 'end' : 'start']: 'Send start and end together.',
-    });
-  }
-  const obstacles = lengthObstacles({ start, end }, 1);
-  if (obstacles.length > 0) throw refusalFor(obstacles, []);
-  return { start, end };
-}
+import { rangeOf } from '../criteria';
 
 @Injectable()
 @Dependencies(Database, Clock)

@@ -151,6 +151,7 @@ export function GearMap(props) {
   const [size, setSize] = useState(null);
   return (
     <View
+      testID="map-frame"
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
