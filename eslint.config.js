@@ -136,7 +136,7 @@ module.exports = [
         {
           patterns: [
             {
-              regex: '^(?!\\.|date-fns|@date-fns/)',
+              regex: '^(?!\\.|date-fns|@date-fns/|uuid$)',
               message: 'Rules are pure functions with no I/O.',
             },
           ],
@@ -180,7 +180,7 @@ module.exports = [
   },
   {
     files: ['mobile/test/**'],
-    languageOptions: { globals: { market: 'readonly' } },
+    languageOptions: { globals: { market: 'readonly', outside: 'readonly' } },
   },
   {
     files: ['mobile/**/*.web.js'],
