@@ -3,8 +3,6 @@ const { plainPhoto } = require('../../backend/test/support/marketplace');
 const { fromRoot } = require('../../scripts/lib/paths');
 const { findMisfits } = require('./misfits');
 
-const { findLayoutFaults } = require('./layout-faults');
-
 const SCREENSHOTS = fromRoot('e2e/screenshots');
 const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'];
 const SERIOUS = ['serious', 'critical'];
@@ -125,11 +123,9 @@ class AppWindow {
     if (misfits.length > 0) throw new Error(misfits.join('\n'));
   }
 
-  /** `checkAccess`, and throws on a small or nameless control, or on text past the window's side. */
   async checkScreen() {
     await this.checkAccess();
-    const faults = await this.page.evaluate(findLayoutFaults);
-    if (faults.length > 0) throw new Error(faults.join('\n'));
+    await this.checkFit();
   }
 
   /** Waits out fonts, pictures and fades, which would spoil a picture or a contrast reading. */

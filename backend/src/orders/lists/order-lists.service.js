@@ -2,8 +2,8 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../../common/database/database';
 import { empty, sql } from '../../common/database/sql';
 import { readCursor, sequence, toPage } from '../../common/paging';
-import { instant } from '../../common/validation/fields';
-import { OrderStatus, Role } from '../../rules/enums';
+import { day, instant } from '../../common/validation/fields';
+import { OrderStatus, OrderTab, Role } from '../../rules/enums';
 import { OPEN, STATUSES_OF_TAB, UNDER_WAY } from '../../rules/orders/states';
 import { readOrders } from '../storage/read-orders';
 import { OrderReader } from '../views/order-reader';
@@ -18,6 +18,20 @@ const ordersOf = (role, userId) =>
     ? sql`"storeId" = ${storeOf(userId)}`
     : sql`"customerId" = ${userId}`;
 
+/** What is still to come is listed by its due day. A partial index needs its statuses spelt out. */
+const DUE_DAYS = {
+  [OrderTab.UPCOMING]: {
+    name: 'start',
+    column: sql`start`,
+    statuses: sql`status IN ('requested', 'accepted')`,
+  },
+  [OrderTab.ACTIVE]: {
+    name: 'end',
+    column: sql`"end"`,
+    statuses: sql`status IN ('active', 'returned')`,
+  },
+};
+
 @Injectable()
 @Dependencies(Database, OrderReader)
 export class OrderListsService {
@@ -28,7 +42,27 @@ export class OrderListsService {
 
   list(userId, { role, tab, ...page }) {
     const statuses = STATUSES_OF_TAB[tab] ?? Object.values(OrderStatus);
-    return this.#newestFirst(userId, ordersOf(role, userId), statuses, page);
+    const which = ordersOf(role, userId);
+    return DUE_DAYS[tab]
+      ? this.#soonestFirst(userId, which, DUE_DAYS[tab], page)
+      : this.#newestFirst(userId, which, statuses, page);
+  }
+
+  async #soonestFirst(userId, which, due, { cursor, limit }) {
+    const [dueOn, seq] = readCursor(cursor, day, sequence);
+    const orders = await readOrders(
+      this.db,
+      sql`WHERE ${which} AND ${due.statuses}
+        ${cursor ? sql`AND (${due.column}, seq) > (${dueOn}::date, ${seq}::bigint)` : empty}
+        ORDER BY ${due.column}, seq LIMIT ${limit + 1}`,
+      summaryColumns,
+    );
+    return toPage(
+      orders,
+      limit,
+      (order) => [order[due.name], order.seq],
+      (order) => this.reader.summarise(order, userId),
+    );
   }
 
   /** Reads one short index range for each status, however many orders there are. */

@@ -1,5 +1,6 @@
 // What a provider needs to know before answering a request.
 import { sql } from '../../common/database/sql';
+import { isOverdue } from '../../rules/availability';
 import { distanceKm } from '../../rules/distance';
 import { publicPosition } from '../../rules/orders/quote';
 import { reservableIds, rivalsOf } from '../../rules/orders/rivals';
@@ -39,6 +40,10 @@ export function withConsequences(summary, order, requests, gear) {
       ...item,
       reserved: reserved.includes(item.itemId),
     })),
+    gearOverdue: gear.items.some(
+      (item) =>
+        order.itemIds.includes(item.id) && isOverdue(item, summary.today),
+    ),
     rivals: rivalsOf(order, requests, gear, summary.today).map((rival) => ({
       id: rival.id,
       customerName: rival.customer.displayName,
