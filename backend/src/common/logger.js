@@ -1,10 +1,24 @@
 import pino from 'pino';
 import pinoHttp from 'pino-http';
 
-// Database errors quote the row that failed, and queries hold places: log neither.
+const isFromDatabase = (error) =>
+  Boolean(error.severity || error.clientVersion);
+
+// The message of a database error quotes the values that failed.
+function describeError(error) {
+  const { name, code, stack, table, constraint } = error;
+  if (!isFromDatabase(error)) return { name, code, stack };
+  const frames = stack.replace(error.message, '');
+  return { name, code, table, constraint, stack: frames };
+}
+
+// Queries hold places, and a payout page's address is its only key.
+const loggedPath = (url) =>
+  url.split('?')[0].replace(/(\/payout\/).*/i, '$1:token');
+
 const serializers = {
-  err: ({ name, code, stack }) => ({ name, code, stack }),
-  req: ({ method, url }) => ({ method, path: url.split('?')[0] }),
+  err: describeError,
+  req: ({ method, url }) => ({ method, path: loggedPath(url) }),
   res: ({ statusCode }) => ({ statusCode }),
 };
 

@@ -6,6 +6,7 @@ import { sql } from '../common/database/sql';
 import { MediaService } from '../media/media.service';
 import { dayIn } from '../rules/days';
 import { ItemStatus, Visibility } from '../rules/enums';
+import { Limits } from '../rules/limits';
 import { listingFaults, listingStatus } from '../rules/listing';
 import { productKeys } from '../rules/model-key';
 import { conflict, invalid, notFound } from '../rules/problem';
@@ -15,6 +16,18 @@ import { lockStore } from '../stores/lock-store';
 import { itemView } from './item-views';
 
 const NO_ITEM = { photos: [], pendingPhotos: 0 };
+
+async function assertRoomFor(tx, storeId, itemId) {
+  const { listed } = await tx.one(sql`
+    SELECT count(*) AS listed FROM items
+    WHERE "storeId" = ${storeId} AND id <> ${itemId} AND status NOT IN ('sold', 'deleted')`);
+  if (listed >= Limits.storeItems) {
+    throw conflict(
+      'store_full',
+      `A store holds ${Limits.storeItems} listings. Delete one first.`,
+    );
+  }
+}
 
 /** Adds, edits and deletes a provider's listings. */
 @Injectable()
@@ -26,11 +39,12 @@ export class ItemsService {
     this.media = media;
   }
 
-  create(userId, input, id) {
+  create(userId, { storeId, ...input }, id) {
     return this.db.transaction(async (tx) => {
       const own = await tx.one(
         sql`SELECT id FROM stores WHERE "ownerId" = ${userId}`,
       );
+      if (storeId && storeId !== own?.id) throw notFound('store');
       if (!own)
         throw conflict(
           'store_needed',
@@ -38,6 +52,7 @@ export class ItemsService {
         );
       const store = await lockStore(tx, own.id);
       assertOwner(store, userId);
+      await assertRoomFor(tx, store.id, id);
       const row = {
         ...(await this.#checkedColumns(tx, store, NO_ITEM, input)),
         id,

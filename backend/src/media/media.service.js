@@ -7,8 +7,10 @@ import {
   DeadlinesService,
   setDeadline,
 } from '../common/deadlines/deadlines.service';
+import { addHours } from '../rules/days';
 import { PhotoSize, Visibility } from '../rules/enums';
-import { invalid, notFound, unauthorised } from '../rules/problem';
+import { Limits } from '../rules/limits';
+import { invalid, notFound, Problem, unauthorised } from '../rules/problem';
 import { renderPhoto } from './render-photo';
 import { PHOTO_STORAGE } from './storage/photo-storage';
 import { throwStorageFailure } from './storage/storage-failure';
@@ -36,6 +38,7 @@ export class MediaService {
 
   /** Keeps an image, given as a Buffer or a path, and returns its address. */
   async store(ownerId, source, visibility = Visibility.PUBLIC) {
+    await this.#assertWithinDailyLimit(ownerId);
     const rendered = await renderPhoto(source);
     const id = randomUUID();
     // The row comes first, so that no file is ever without an owner.
@@ -56,6 +59,15 @@ export class MediaService {
       throwStorageFailure(error);
     }
     return `/media/${id}`;
+  }
+
+  async #assertWithinDailyLimit(ownerId) {
+    const { uploads } = await this.db.one(sql`
+      SELECT count(*) AS uploads FROM media
+      WHERE "ownerId" = ${ownerId} AND "createdAt" > ${addHours(this.clock.now(), -24)}`);
+    if (uploads < Limits.photosPerDay) return;
+    const file = `You can add ${Limits.photosPerDay} photos a day. Try again tomorrow.`;
+    throw new Problem(429, 'too_many_photos', file, { errors: { file } });
   }
 
   /** `{bytes, isPublic}`. To anyone not concerned, a private photo does not exist. */

@@ -9,6 +9,7 @@ import { roleIn } from '../rules/orders/states';
 import { TRANSITIONS } from '../rules/orders/transitions';
 import { notFound, Problem } from '../rules/problem';
 import { OrderEditor } from './order-editor';
+import { assertBelowRepeatLimit } from './repeat-limit';
 import { SettlementService } from './settlement.service';
 import { OrderReader } from './views/order-reader';
 
@@ -120,6 +121,7 @@ export class OrdersService {
         : command.action;
     const { needsGear, whenTaken } = TRANSITIONS[action];
     await this.media.assertOwned(tx, userId, input.photos);
+    await assertBelowRepeatLimit(tx, order.id, action, actor);
     const gear = needsGear && (await loadGear(tx, order.itemIds, draft.now));
 
     try {

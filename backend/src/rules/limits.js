@@ -2,11 +2,13 @@ export const Limits = {
   amountCents: 1_000_000_000,
   bodyBytes: 100_000,
   bodyDepth: 8,
+  bodyValues: 1000,
   pageSize: 20,
   maxPageSize: 100,
   frameBytes: 32_000,
   photoBytes: 30_000_000,
   photoPixels: 65_000_000,
+  photosPerDay: 1000,
   sessionDays: 90,
 
   displayNameLength: 60,
@@ -26,6 +28,7 @@ export const Limits = {
   mapPins: 200,
   mapLabelRadiusKm: 500,
 
+  storeItems: 1000,
   itemTitleLength: 80,
   itemTextLength: 1000,
   itemPhotos: 8,
@@ -38,6 +41,7 @@ export const Limits = {
   daysAhead: 540,
   orderItems: 10,
   openRequests: 50,
+  actionRepeats: 50,
   evidencePhotos: 8,
 
   openTrials: 20,

@@ -47,18 +47,22 @@ export function Field(kind, { optional, nullable, description } = {}) {
 const ifText = (change) => (value) =>
   typeof value === 'string' ? change(value) : value;
 
+// No language stacks so many, and normalising a run of them takes quadratic time.
+const PILE_OF_ACCENTS = /\p{M}{31}/u;
 const INVISIBLE = /^[\s\p{Cf}\p{Cc}]*$/u;
 
 export const text = ({ max, blank = false, multiline = false }) => ({
   schema: { type: String, maxLength: max, minLength: blank ? 0 : 1 },
-  clean: ifText((value) =>
-    (multiline ? value : value.replace(/\s+/g, ' ')).trim().normalize('NFC'),
-  ),
+  clean: ifText((value) => {
+    const trimmed = (multiline ? value : value.replace(/\s+/g, ' ')).trim();
+    return PILE_OF_ACCENTS.test(trimmed) ? trimmed : trimmed.normalize('NFC');
+  }),
   fault: (value) => {
     if (typeof value !== 'string') return 'This must be text.';
     if (value.includes('\0') || !value.isWellFormed()) {
       return 'This holds a character that cannot be stored.';
     }
+    if (PILE_OF_ACCENTS.test(value)) return 'Put fewer accents on one letter.';
     if (!blank && INVISIBLE.test(value)) return 'This cannot be blank.';
     return [...value].length > max && `Use at most ${max} characters.`;
   },
@@ -113,12 +117,16 @@ export const day = {
   fault: (value) => !isDay(value) && 'Use a real date, written YYYY-MM-DD.',
 };
 
+// JavaScript reads offsets, hours and fractions that PostgreSQL refuses.
+const INSTANT =
+  /^.{10}T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;
+
 export const instant = {
   schema: { type: String, format: 'date-time' },
   fault: (value) =>
     !(
       typeof value === 'string' &&
-      /^.{10}T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/.test(value) &&
+      INSTANT.test(value) &&
       isDay(value.slice(0, 10)) &&
       !Number.isNaN(Date.parse(value))
     ) && 'Use an instant such as 2027-05-01T09:00:00Z.',

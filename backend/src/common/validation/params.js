@@ -1,7 +1,7 @@
 // Handler arguments for @Bind. Plain JavaScript has no parameter types, so a
 // bare Body() or Query() would check nothing and be missing from OpenAPI.
-import { createParamDecorator } from '@nestjs/common';
-import { ApiBody, ApiParam, ApiQuery } from '@nestjs/swagger';
+import { applyDecorators, createParamDecorator } from '@nestjs/common';
+import { ApiBody, ApiParam, ApiQuery, DECORATORS } from '@nestjs/swagger';
 import { invalid } from '../../rules/problem';
 import { id } from './fields';
 import { parseInput } from './parse-input';
@@ -15,8 +15,47 @@ const described = (read, describe) => (target, name, index) => {
   describe(target, name, Object.getOwnPropertyDescriptor(target, name));
 };
 
+// A body of another type is left unread, and would pass for an empty one.
+function jsonOf({ body, headers }) {
+  if (body === undefined && headers['content-length'] > 0) {
+    throw invalid({ body: 'Send JSON, with Content-Type: application/json.' });
+  }
+  return body;
+}
+
 export const ValidBody = (Dto) =>
-  described((request) => parseInput(Dto, request.body), ApiBody({ type: Dto }));
+  described(
+    (request) => parseInput(Dto, jsonOf(request)),
+    ApiBody({ type: Dto }),
+  );
+
+// Given the class, ApiQuery would leave out each field's choices and default.
+function queryFieldsOf(Dto) {
+  const defaults = new Dto();
+  const metadata = (key, name) => Reflect.getMetadata(key, Dto.prototype, name);
+  return metadata(DECORATORS.API_MODEL_PROPERTIES_ARRAY).map((key) => {
+    const name = key.slice(1);
+    const {
+      type,
+      required,
+      description,
+      isArray: _,
+      nullable: __,
+      ...rules
+    } = metadata(DECORATORS.API_MODEL_PROPERTIES, name);
+    return {
+      name,
+      required,
+      description,
+      ...(type === 'array' && { explode: false }),
+      schema: {
+        type: type.name?.toLowerCase() ?? type,
+        ...rules,
+        default: defaults[name],
+      },
+    };
+  });
+}
 
 export const ValidQuery = (Dto) =>
   described(
@@ -25,7 +64,7 @@ export const ValidQuery = (Dto) =>
       const given = Object.entries(request.query).filter(([, value]) => value);
       return parseInput(Dto, Object.fromEntries(given));
     },
-    ApiQuery({ type: Dto }),
+    applyDecorators(...queryFieldsOf(Dto).map(ApiQuery)),
   );
 
 export const IdParam = (name = 'id') =>

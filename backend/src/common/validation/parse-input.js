@@ -3,16 +3,27 @@ import { validateSync } from 'class-validator';
 import { Limits } from '../../rules/limits';
 import { invalid } from '../../rules/problem';
 
-/** class-transformer recurses, and trusts a `constructor` key wherever it finds one. */
-export function assertPlain(value, depth = 0) {
-  if (value === null || typeof value !== 'object') return;
-  if (depth >= Limits.bodyDepth) {
-    throw invalid({ body: `Nest at most ${Limits.bodyDepth} levels deep.` });
-  }
-  if (Object.hasOwn(value, 'constructor')) {
-    throw invalid({ body: 'No field may be named "constructor".' });
-  }
-  for (const child of Object.values(value)) assertPlain(child, depth + 1);
+/**
+ * class-transformer recurses, takes quadratic time over an object's keys, and
+ * trusts a `constructor` key wherever it finds one.
+ */
+export function assertPlain(body) {
+  let values = 0;
+  (function visit(value, depth) {
+    if (value === null || typeof value !== 'object') return;
+    if (depth >= Limits.bodyDepth) {
+      throw invalid({ body: `Nest at most ${Limits.bodyDepth} levels deep.` });
+    }
+    if (Object.hasOwn(value, 'constructor')) {
+      throw invalid({ body: 'No field may be named "constructor".' });
+    }
+    const children = Object.values(value);
+    values += children.length;
+    if (values > Limits.bodyValues) {
+      throw invalid({ body: `Send at most ${Limits.bodyValues} values.` });
+    }
+    for (const child of children) visit(child, depth + 1);
+  })(body, 0);
 }
 
 function* messages(errors, prefix = '') {

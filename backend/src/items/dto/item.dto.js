@@ -6,6 +6,7 @@ import {
   Day,
   Decimal,
   Flag,
+  Id,
   List,
   Photos,
   Text,
@@ -30,7 +31,7 @@ const paragraph = {
 };
 const productName = { max: Limits.brandLength, blank: true, nullable: true };
 
-export class CreateItemDto {
+class ItemFields {
   @Text({ max: Limits.itemTitleLength }) title;
 
   @Text(paragraph) description;
@@ -102,9 +103,14 @@ export class CreateItemDto {
   @Choice([ItemStatus.ACTIVE, ItemStatus.PAUSED], optional) status;
 }
 
-export class UpdateItemDto extends PartialType(CreateItemDto) {}
+export class CreateItemDto extends ItemFields {
+  @Id({ optional: true, description: 'Your own store, which is the default.' })
+  storeId;
+}
 
-export class SalePreviewQuery extends PickType(CreateItemDto, [
+export class UpdateItemDto extends PartialType(ItemFields) {}
+
+export class SalePreviewQuery extends PickType(ItemFields, [
   'pricePerDayCents',
   'pricePerWeekCents',
   'pricePerMonthCents',

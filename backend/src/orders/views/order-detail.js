@@ -10,7 +10,8 @@ import { UNDER_WAY } from '../../rules/orders/states';
 import { orderSummary } from './order-summary';
 import { backgroundColumns, customerWithBackground } from './request-view';
 
-const TIMELINE_ROWS = 200;
+// More than both sides together can add.
+const TIMELINE_ROWS = 1000;
 
 export const detailColumns = sql`${backgroundColumns},
   (SELECT row_to_json(s) FROM (

@@ -13,7 +13,11 @@ import { StoreStatus } from '../../rules/enums';
 import { Limits } from '../../rules/limits';
 
 const timeOfDay = {
-  schema: { type: String, example: '09:00' },
+  schema: {
+    type: String,
+    pattern: '^([01]?\\d|2[0-3]):[0-5]\\d$',
+    example: '09:00',
+  },
   clean: (value) =>
     typeof value === 'string' ? value.trim().padStart(5, '0') : value,
   fault: (value) =>
