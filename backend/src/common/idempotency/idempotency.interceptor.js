@@ -6,7 +6,7 @@ import { assertPlain } from '../validation/parse-input';
 import { IdempotencyService } from './idempotency.service';
 import { idempotencyKeyOf } from './request-id';
 
-const MAX_KEY_LENGTH = 200;
+export const MAX_KEY_LENGTH = 200;
 
 @Injectable()
 @Dependencies(IdempotencyService)
