@@ -4,7 +4,7 @@ import { countDays, daysBetween } from '../days';
 import { OrderStatus } from '../enums';
 import { rentFor, serviceFee, sum, withFee } from '../prices';
 import { overdueDays } from './schedule';
-import { rentedLines, UNDER_WAY, VOID } from './states';
+import { hasOpenClaim, isOpen, rentedLines, UNDER_WAY, VOID } from './states';
 
 /** A line's rent less what the provider has refunded of it. */
 export const paidRent = (line) => line.rentCents - line.discountCents;
@@ -54,6 +54,15 @@ export const depositNeeded = (order) =>
 
 export const lacksHold = (order) =>
   depositNeeded(order) > 0 && !order.money.hold;
+
+/** Whether anything is left that a declined card could have been needed for. */
+export const hasUseForCard = (order) =>
+  isOpen(order) &&
+  (order.status === OrderStatus.REQUESTED ||
+    Boolean(order.change || order.money.hold?.renewalDeclined) ||
+    lacksHold(order) ||
+    hasOpenClaim(order) ||
+    owedCents(order) > 0);
 
 /** The lines priced whole for another range, at their frozen prices. */
 export const repricedLines = (order, range) =>

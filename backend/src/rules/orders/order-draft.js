@@ -1,11 +1,11 @@
 import { Actor } from '../enums';
-import { currentAmounts } from './amounts';
+import { currentAmounts, hasUseForCard } from './amounts';
 import { assertAllowed, contextOf, nextTimer } from './machine';
 import { bookStep, planOwedSteps, undoStep } from './payment-steps';
 import { BOTH_SIDES, isOpen } from './states';
 import { TRANSITIONS } from './transitions';
 
-const REMEMBERED_REQUESTS = 5;
+const REMEMBERED_REQUESTS = 50;
 
 /** An order being changed, with the events that tell of it. It does no I/O. */
 export class OrderDraft {
@@ -55,7 +55,7 @@ export class OrderDraft {
     answers.forEach((answer, index) =>
       (paid ? bookStep : undoStep)(order, steps[index], answer),
     );
-    if (paid) return this.#apply(action, actor, terms);
+    if (paid) return this.#apply(action, actor, terms, answers);
 
     order.requestIds = order.requestIds.filter((id) => id !== requestId);
     const event = TRANSITIONS[action].declined?.(
@@ -85,18 +85,18 @@ export class OrderDraft {
     }
   }
 
-  #apply(action, actor, terms) {
+  #apply(action, actor, terms, answers = []) {
     const { order, now } = this;
     const { apply, to } = TRANSITIONS[action];
-    const event = apply(order, terms, this.contextFor(actor));
+    const event = apply(order, terms, { ...this.contextFor(actor), answers });
     order.status = (typeof to === 'function' ? to(order) : to) ?? order.status;
     if (!isOpen(order)) {
       order.closedAt ??= now;
       order.change = null;
-      order.money.cardNeeded = false;
     }
     Object.assign(order, currentAmounts(order));
     planOwedSteps(order);
+    order.money.cardNeeded &&= hasUseForCard(order);
     if (event) this.record(action, actor, event);
   }
 

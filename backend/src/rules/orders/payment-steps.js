@@ -45,7 +45,7 @@ function owe(order, method, request) {
   order.money.owedSteps.push(step(order, method, request));
 }
 
-function release(order, slot, keptCents = 0) {
+export function release(order, slot, keptCents = 0) {
   const payment = order.money[slot];
   if (!payment || payment.cents <= keptCents) return;
   const amountCents = payment.cents - keptCents;

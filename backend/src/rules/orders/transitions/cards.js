@@ -1,7 +1,7 @@
 import { addHours } from '../../days';
 import { Actor, OrderAction, OrderStatus } from '../../enums';
 import { depositNeeded, owedCents } from '../amounts';
-import { onCard } from '../payment-steps';
+import { onCard, release } from '../payment-steps';
 import { BOTH_SIDES, OPEN, UNDER_WAY } from '../states';
 import { amount, askForAnotherCard } from './parts';
 
@@ -18,9 +18,12 @@ export const cards = {
             ...onCard(order, 'hold', depositNeeded(order), card),
             ...onCard(order, 'charge', owedCents(order), card),
           ],
-    apply(order, { card }) {
+    apply(order, { card }, { answers }) {
       const tell = order.money.cardNeeded ? [Actor.PROVIDER] : [];
-      Object.assign(order.money, { card, cardNeeded: false });
+      Object.assign(order.money, {
+        card: answers[0]?.card ?? card,
+        cardNeeded: false,
+      });
       return {
         title: 'A new card is ready',
         text: 'The family gave another card.',
@@ -53,7 +56,8 @@ export const cards = {
     by: [Actor.SYSTEM],
     dueAt: ({ money: { hold } }) => hold?.renewalDeclined && hold.expiresAt,
     apply(order) {
-      order.money.hold = null;
+      // The gateway's clock may differ from ours, so the hold is freed outright.
+      release(order, 'hold');
       return { text: 'The deposit hold lapsed.', tell: [] };
     },
   },

@@ -59,6 +59,7 @@ function takeDates(order, { start, end }, now) {
     end,
     change: null,
   });
+  order.reminded.missedHandover = false;
   // No change reopens a deadline that has passed.
   if (now <= order.cancelBy)
     order.cancelBy = cancellationDeadline(startsAt(order));
