@@ -25,3 +25,9 @@ model IdempotencyKey {
   @@id([userId, key])
   @@map("idempotency_keys")
 }
+
+model Listener {
+  pid Int @id
+
+  @@map("listeners")
+}

@@ -10,6 +10,10 @@ export class BackgroundTask {
     this.work = work;
   }
 
+  get stopped() {
+    return this.#stopped;
+  }
+
   /** Starts a run unless one is under way. A failure is logged and tried next time. */
   tick() {
     if (this.#running || this.#stopped) return;

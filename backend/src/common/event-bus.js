@@ -11,7 +11,7 @@ const RETRY_MS = 500;
 // NOTIFY carries 8,000 bytes, and a character takes up to four.
 const PIECES = /.{1,1900}/gsu;
 
-/** Emitted after the link to other instances was down: re-read what you cache. */
+/** Emitted after a lost connection or the end of another instance: re-read what you cache. */
 export const EVENTS_MISSED = 'events-missed';
 
 /**

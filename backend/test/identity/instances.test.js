@@ -66,9 +66,7 @@ describeOnPostgres('two instances on one database', () => {
       sql`DELETE FROM sessions WHERE "userId" = ${revoked.id}`,
     );
 
-    await first.db.run(sql`
-      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-      WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
+    await first.db.run(sql`SELECT pg_terminate_backend(pid) FROM listeners`);
 
     await socket.next('ready');
     expect(await revokedSocket.closed).toBe(4401);

@@ -26,6 +26,11 @@ export function migrate(driver) {
         `The database is at version ${stored}, but this release knows only ${known}. Install a newer release.`,
       );
     }
-    await postgrator.migrate();
+    await postgrator.migrate().catch((error) => {
+      if (!error.message.startsWith('MD5 checksum')) throw error;
+      throw new StartupError(
+        `This database was made by other migrations than this release's (${error.message}). Run the release that made it, or start with a new database.`,
+      );
+    });
   });
 }

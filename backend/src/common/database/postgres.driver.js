@@ -1,11 +1,15 @@
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { columnParsers } from './column-parsers';
+import { isConnectionLost } from './outage';
+import { PostgresListener } from './postgres-listener';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 4000;
 const STATEMENT_TIMEOUT_MS = 10_000;
-const RELISTEN_DELAY_MS = 250;
+// A database that has fallen silent cannot time a statement out itself.
+const ANSWER_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000;
+const SCRIPT_TIMEOUT_MS = 24 * 3_600_000;
 // Each prepared statement costs memory on every connection.
 const MAX_PREPARED = 500;
 
@@ -19,7 +23,6 @@ const ignore = () => {};
 export class PostgresDriver {
   #statementNames = new Map();
   #listener = null;
-  #closed = false;
 
   constructor(connectionString) {
     this.options = {
@@ -27,10 +30,13 @@ export class PostgresDriver {
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
       statement_timeout: STATEMENT_TIMEOUT_MS,
+      query_timeout: ANSWER_TIMEOUT_MS,
       idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
-      options: '-c jit=off -c timezone=UTC',
+      // Keepalives let the database notice an instance whose machine has vanished.
+      options:
+        '-c jit=off -c timezone=UTC -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=2',
     };
-    this.pool = new pg.Pool({ ...this.options, max: POOL_SIZE })
+    this.pool = new pg.Pool({ ...this.options, max: POOL_SIZE, pipeline: true })
       .on('error', ignore)
       .on('connect', (client) => client.on('error', ignore));
     this.prismaAdapter = new PrismaPg(this.pool, {
@@ -64,12 +70,17 @@ export class PostgresDriver {
       await client.query('BEGIN');
       const result = await work({
         query: (text, values) => this.query(text, values, client),
-        script: async (text) => [await client.query(text)].flat().at(-1),
+        script: async (text) =>
+          [await client.query({ text, query_timeout: SCRIPT_TIMEOUT_MS })]
+            .flat()
+            .at(-1),
       });
       await client.query('COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch((failure) => (broken = failure));
+      if (isConnectionLost(error)) broken = error;
+      else
+        await client.query('ROLLBACK').catch((failure) => (broken = failure));
       throw error;
     } finally {
       client.release(broken);
@@ -77,23 +88,24 @@ export class PostgresDriver {
   }
 
   /** Listens until closed. `onGap` runs when messages may have been missed. */
-  async listen(channel, onMessage, onGap) {
-    const client = new pg.Client(this.options);
-    this.#listener = client;
-    client.on('error', ignore);
-    client.on('notification', ({ payload }) => onMessage(payload));
-    client.once('end', () =>
-      setTimeout(() => {
-        if (this.#closed) return;
-        this.listen(channel, onMessage, onGap).then(onGap, ignore);
-      }, RELISTEN_DELAY_MS).unref(),
+  listen(channel, onMessage, onGap) {
+    const listener = new PostgresListener(
+      this.options,
+      channel,
+      onMessage,
+      onGap,
     );
-    await client.connect();
-    await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+    this.#listener = listener;
+    // A write whose connection broke may be committed, and nobody will announce it.
+    this.pool.on('release', (error) => {
+      if (error && isConnectionLost(error)) listener.reportGap();
+    });
+    return listener.start();
   }
 
   async close() {
-    this.#closed = true;
-    await Promise.all([this.#listener?.end(), this.pool.end()]);
+    // The listener goes last, because its end is the others' sign that all is committed.
+    await this.pool.end();
+    await this.#listener?.close();
   }
 }

@@ -73,7 +73,7 @@ export class DeadlinesService {
           FOR UPDATE SKIP LOCKED)
         RETURNING kind, "subjectId", "leasedUntil"::text AS lease`);
       await Promise.all(claimed.map((deadline) => this.#run(deadline)));
-    } while (claimed.length > 0);
+    } while (claimed.length > 0 && !this.#task.stopped);
   }
 
   async #run({ kind, subjectId, lease }) {

@@ -4,12 +4,14 @@ import { Interval } from '@nestjs/schedule';
 import { conflict, Problem, unavailable } from '../../rules/problem';
 import { BackgroundTask } from '../background-task';
 import { Database } from '../database/database';
+import { isConnectionLost } from '../database/outage';
 import { json, sql } from '../database/sql';
 
 const KEEP_ANSWERS = '24 hours';
 const FORGET_EVERY_MS = 10 * 60_000;
 // A first attempt silent for this long has died with its server.
-const ABANDONED_AFTER = '10 seconds';
+const ABANDONED_AFTER = '4 seconds';
+const STILL_RUNNING_EVERY_MS = 1000;
 const POLL_MS = 50;
 const MAX_POLLS = 240;
 
@@ -69,8 +71,10 @@ export class IdempotencyService {
         UPDATE idempotency_keys SET answer = ${json(answer)} WHERE ${thisKey}`);
     let body;
     try {
-      body = await work();
+      body = await this.#whileClaiming(thisKey, work);
     } catch (error) {
+      // Tidying up would only delay the 503: the claim lapses by itself.
+      if (isConnectionLost(error)) throw error;
       const { status, code, message, extra } = error;
       await (isFinal(error)
         ? remember({ problem: [status, code, message, extra] })
@@ -79,6 +83,24 @@ export class IdempotencyService {
     }
     await remember({ body });
     return body;
+  }
+
+  async #whileClaiming(thisKey, work) {
+    const timer = setInterval(
+      () =>
+        this.db
+          .run(
+            sql`UPDATE idempotency_keys SET "startedAt" = now() WHERE ${thisKey}`,
+          )
+          // An outage fails the work as well, which is where it is reported.
+          .catch(() => {}),
+      STILL_RUNNING_EVERY_MS,
+    );
+    try {
+      return await work();
+    } finally {
+      clearInterval(timer);
+    }
   }
 
   @Interval(FORGET_EVERY_MS)
