@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { PhotoSize } from '../rules/enums';
 import { Limits } from '../rules/limits';
 import { invalid, unavailable } from '../rules/problem';
+import { resize } from './resizer';
+import { throwStorageFailure } from './storage/storage-failure';
 
-const FULL_EDGE = 1600;
-const THUMB_EDGE = 480;
 const MAX_WAITING = 100;
 const HUGE_PIXELS = 16_000_000;
 
@@ -13,9 +13,8 @@ const HUGE_PIXELS = 16_000_000;
 const ordinaryLane = pLimit(2);
 const hugeLane = pLimit(1);
 
-// Each photo is read once: a cache or more threads would only hold memory.
+// Each photo is read once: a cache would only hold memory.
 sharp.cache(false);
-sharp.concurrency(1);
 
 function throwUnreadable() {
   throw invalid(
@@ -28,15 +27,8 @@ function throwUnreadable() {
 const maxPixelsOf = ({ format, isProgressive }) =>
   format === 'png' && isProgressive ? HUGE_PIXELS : Limits.photoPixels;
 
-const shrink = (image, edge, quality) =>
-  image
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality })
-    .toBuffer();
-
 /** An upright sRGB JPEG without metadata for each `PhotoSize`, from a path or a Buffer. */
 export async function renderPhoto(source) {
-  // Phones write JPEGs with harmless faults, which the default would refuse.
   const image = sharp(source, { failOn: 'error', limitInputPixels: false });
   const metadata = await image.metadata().catch(throwUnreadable);
   const pixels = metadata.width * metadata.height;
@@ -55,10 +47,7 @@ export async function renderPhoto(source) {
       'Many photos are arriving just now. Try again in a moment.',
     );
   }
-  return lane(async () => {
-    const upright = image.autoOrient().flatten({ background: 'white' });
-    const full = await shrink(upright, FULL_EDGE, 82).catch(throwUnreadable);
-    const thumb = await shrink(sharp(full), THUMB_EDGE, 75);
-    return { [PhotoSize.FULL]: full, [PhotoSize.THUMB]: thumb };
-  });
+  const { full, thumb } = await lane(resize, source).catch(throwStorageFailure);
+  if (!full) throwUnreadable();
+  return { [PhotoSize.FULL]: full, [PhotoSize.THUMB]: thumb };
 }
