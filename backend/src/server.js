@@ -5,11 +5,15 @@ import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { Clock } from './common/clock';
 import { openDatabase } from './common/database/open-database';
+import { HttpAdapter } from './common/http/http-adapter';
+import { refuseLargeJson } from './common/http/refuse-large-json';
 import { webApp } from './common/http/web-app';
 import { createLogging } from './common/logger';
 import { StartupError } from './common/startup-error';
 import { buildDocument } from './openapi';
 import { Limits } from './rules/limits';
+
+const DRAIN_MS = 15_000;
 
 const securityHeaders = (settings) =>
   helmet({
@@ -32,6 +36,7 @@ async function createApp(settings, database) {
   const { nestLogger, logRequests } = createLogging(settings.logLevel);
   const app = await NestFactory.create(
     await AppModule.forRoot(settings, database),
+    new HttpAdapter(),
     { logger: nestLogger, bodyParser: false, abortOnError: false },
   );
   const clock = app.get(Clock);
@@ -55,6 +60,7 @@ async function createApp(settings, database) {
     response.setHeader('X-Server-Time', clock.now().toISOString());
     next();
   });
+  app.use(refuseLargeJson);
   app.useBodyParser('json', { limit: Limits.bodyBytes });
 
   let document;
@@ -74,12 +80,23 @@ async function listen(app, { port, host }) {
   }
 }
 
+async function drain(app) {
+  const server = app.getHttpServer();
+  // A kept-alive connection that is never idle would hold the server open for ever.
+  server.prependListener('request', (_, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  const cutOff = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearTimeout(cutOff);
+}
+
 /** Opens the database, then serves until `close`, which lets running requests finish. */
 export async function startServer(settings) {
   const database = await openDatabase(settings);
   let app;
   const close = async () => {
-    await app?.close();
+    if (app) await drain(app);
     await database.close();
   };
   try {

@@ -10,15 +10,19 @@ import { assertPhotoFormat } from './photo-format';
 import { throwStorageFailure } from './storage/storage-failure';
 
 const ABANDONED_MS = 10 * 60_000;
+const MAX_FORM_BYTES = Limits.photoBytes + Limits.bodyBytes;
 
 const noFile = () =>
   invalid({ file: 'Send one whole photo, in a multipart field named "file".' });
 
+function tooLarge() {
+  const file = `Use a photo of at most ${Limits.photoBytes / 1e6} MB.`;
+  return new Problem(413, 'photo_too_large', file, { errors: { file } });
+}
+
 function throwRefusal(error) {
   if (error.syscall) throwStorageFailure(error);
-  if (error.code !== 'LIMIT_FILE_SIZE') throw noFile();
-  const file = `Use a photo of at most ${Limits.photoBytes / 1e6} MB.`;
-  throw new Problem(413, 'photo_too_large', file, { errors: { file } });
+  throw error.code === 'LIMIT_FILE_SIZE' ? tooLarge() : noFile();
 }
 
 /** Spools uploads to disk, so that many or slow senders cost no memory. */
@@ -56,6 +60,7 @@ export class UploadReceiver {
 
   /** Hands the path of the request's photo to `work`, then removes the file. */
   async receive(request, work) {
+    if (request.headers['content-length'] > MAX_FORM_BYTES) throw tooLarge();
     await this.parse(request, request.res).catch(throwRefusal);
     if (!request.file) throw noFile();
     try {
