@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const usePhotoRequest = create(() => ({ request: null }));
 
-/** Offers the camera and the library. Resolves to JPEGs, `[{id, uri}]`, or to none if dismissed. */
+/** Offers the camera and the library. Resolves to held JPEGs (see `heldUri`), or to none if dismissed. */
 export function pickPhotos({ max = 1 } = {}) {
   usePhotoRequest.getState().request?.answer([]);
   return new Promise((resolve) => {

@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { newId } from '../utils/ids';
+import { holdPhoto } from './heldPhotos';
 import { keepPhoto } from './keepPhoto';
 
 const LONGEST_SIDE = 1600;
@@ -17,5 +18,5 @@ export async function preparePhoto({ uri, width, height }) {
   const photo = { id: newId(), uri: await keepPhoto(image, QUALITY) };
   context.release();
   image.release();
-  return photo;
+  return holdPhoto(photo);
 }

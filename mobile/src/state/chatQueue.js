@@ -1,6 +1,6 @@
 import { uploadPhoto } from '../api/media';
 import { socket } from '../api/socket';
-import { heldUri, releasePhoto } from '../services/heldPhotos';
+import { heldUri } from '../services/heldPhotos';
 import { newId } from '../utils/ids';
 import { createAccountStore } from './accountStore';
 
@@ -11,8 +11,6 @@ export const useChatQueue = createAccountStore('chat-queue', () => ({
 }));
 
 const queued = () => useChatQueue.getState().messages;
-const find = (clientId) =>
-  queued().find((message) => message.clientId === clientId);
 
 function change(clientId, changes) {
   useChatQueue.setState({
@@ -29,7 +27,7 @@ export function saveDraft(conversationId, text) {
   });
 }
 
-/** `content` is `{text}`, or `{photo}` from `holdPhoto`. */
+/** `content` is `{text}`, or `{photo}` from `pickPhotos`. */
 export function queueMessage(conversationId, content) {
   useChatQueue.setState({
     messages: [...queued(), { conversationId, clientId: newId(), ...content }],
@@ -37,8 +35,6 @@ export function queueMessage(conversationId, content) {
 }
 
 export function dropMessage(clientId) {
-  const { photo } = find(clientId) ?? {};
-  if (photo) releasePhoto(photo);
   useChatQueue.setState({
     messages: queued().filter((message) => message.clientId !== clientId),
   });

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { uploadPhoto } from '../api/media';
 import { sendJournalEntry, storeTrial } from '../api/trials';
-import { heldUri, releasePhoto } from '../services/heldPhotos';
+import { heldUri } from '../services/heldPhotos';
 import { newId } from '../utils/ids';
 import { createAccountStore } from './accountStore';
 import { serverNow } from './serverClock';
@@ -26,7 +26,6 @@ function change(id, changes) {
 }
 
 export function dropEntry(id) {
-  find(id)?.photos.forEach(releasePhoto);
   useJournalQueue.setState({
     entries: queued().filter((entry) => entry.id !== id),
   });

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { meKey, persistQueries, queryClient } from '../api/queryClient';
+import { sweepHeldPhotos } from '../services/heldPhotos';
 import { vault } from '../services/vault';
 import { openAccountStorage } from './accountStorage';
 import { switchAccountStores } from './accountStore';
@@ -26,6 +27,7 @@ export async function restoreSession() {
   const session = JSON.parse(saved);
   await openAccount(session.userId);
   useSession.setState(session);
+  await sweepHeldPhotos();
 }
 
 export async function startSession({ token, user }, role) {
@@ -49,4 +51,5 @@ export async function endSession({ keepUnsent = false } = {}) {
     forgetQueries(),
     vault.remove(VAULT_KEY),
   ]);
+  await sweepHeldPhotos();
 }

@@ -1,7 +1,7 @@
 import { createAccountStore } from './accountStore';
 import { settlePhotos, toPhotoValues, useUploads } from './uploads';
 
-/** By item id: `[{id, uri, position}]`, the photos that keep a listing a draft. */
+/** By item id: the held photos that keep a listing a draft, each with its `position`. */
 export const useUnsentPhotos = createAccountStore('unsent-photos', () => ({}));
 
 /** A listing's photos in their chosen order, with those that are only on this device. */

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { uploadPhoto } from '../api/media';
+import { heldUri } from '../services/heldPhotos';
 
 /** By photo id: `{progress, url, error, done}`. An upload outlives the field that began it. */
 export const useUploads = create(() => ({}));
@@ -9,10 +10,11 @@ function update(id, changes) {
 }
 
 /** Starts an upload unless one is running or has succeeded. Resolves when it has ended either way. */
-export function startUpload({ id, uri }, { isPrivate }) {
+export function startUpload(photo, { isPrivate }) {
+  const { id } = photo;
   const known = useUploads.getState()[id];
   if (known && !known.error) return known.done;
-  const done = uploadPhoto(uri, {
+  const done = uploadPhoto(heldUri(photo), {
     isPrivate,
     onProgress: (progress) => update(id, { progress }),
   }).then(
@@ -22,6 +24,9 @@ export function startUpload({ id, uri }, { isPrivate }) {
   update(id, { progress: 0, error: null, done });
   return done;
 }
+
+/** Where to show a field's photo from, uploaded or not. */
+export const photoSource = (photo) => photo.url ?? heldUri(photo);
 
 export const toPhotoValues = (urls) => urls.map((url) => ({ id: url, url }));
 

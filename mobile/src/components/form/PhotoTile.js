@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useUploads } from '../../state/uploads';
+import { photoSource, useUploads } from '../../state/uploads';
 import { makeStyles } from '../../theme';
 import { Icon, Photo, ProgressBar, Tappable, Text } from '../ui';
 
@@ -22,7 +22,7 @@ export function PhotoTile({
         style={styles.fill}
       >
         <Photo
-          url={photo.url ?? photo.uri}
+          url={photoSource(photo)}
           thumb
           isPrivate={isPrivate}
           style={styles.fill}

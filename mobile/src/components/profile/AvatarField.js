@@ -1,23 +1,24 @@
 import { View } from 'react-native';
 import { pickPhotos } from '../../services/photos';
+import { photoSource } from '../../state/uploads';
 import { makeStyles } from '../../theme';
 import { FieldFrame, useField } from '../form';
 import { Avatar, Button, Icon, Tappable, Text } from '../ui';
 
-/** The value is the saved photo's url, a newly picked photo's uri, or null. */
+/** The value is `{url}` for the saved photo, a newly picked photo, or null. */
 export function AvatarField({ name }) {
   const styles = useStyles();
   const { value, onChange, error, anchorRef } = useField({ name });
 
   async function choose() {
     const [photo] = await pickPhotos();
-    if (photo) onChange(photo.uri);
+    if (photo) onChange(photo);
   }
 
   return (
     <FieldFrame error={error} anchorRef={anchorRef} style={styles.field}>
       <Tappable label={value ? 'Change photo' : 'Add a photo'} onPress={choose}>
-        <Avatar url={value} size={110} />
+        <Avatar url={value && photoSource(value)} size={110} />
         <View style={styles.camera}>
           <Icon name="camera" size={18} color="onFill" />
         </View>

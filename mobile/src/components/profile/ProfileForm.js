@@ -1,5 +1,6 @@
 import { useMe, useUpdateMe } from '../../api/me';
 import { uploadPhoto } from '../../api/media';
+import { heldUri } from '../../services/heldPhotos';
 import { Form, TextField, useAppForm } from '../form';
 import { CityField } from '../form/CityField';
 import { AvatarField } from './AvatarField';
@@ -11,12 +12,12 @@ export function useProfileForm({ onSaved } = {}) {
   const form = useAppForm({
     rules: 'UpdateMeDto',
     draftKey: 'profile',
-    defaultValues: { displayName, home, photo: photoUrl },
+    defaultValues: { displayName, home, photo: photoUrl && { url: photoUrl } },
   });
 
   const save = form.submit(async ({ photo, ...changes }) => {
-    if (photo !== photoUrl)
-      changes.photoUrl = photo && (await uploadPhoto(photo));
+    if (!photo?.url)
+      changes.photoUrl = photo && (await uploadPhoto(heldUri(photo)));
     await update.mutateAsync(changes);
     onSaved?.();
   });

@@ -1,7 +1,6 @@
 import { Input } from '../../../components/form';
 import { IconButton, Stack, Text } from '../../../components/ui';
 import { Limits } from '../../../generated/limits';
-import { holdPhoto } from '../../../services/heldPhotos';
 import { pickPhotos } from '../../../services/photos';
 import {
   queueMessage,
@@ -22,9 +21,17 @@ export function Composer({ conversationId }) {
     saveDraft(conversationId, '');
   }
 
+  // Only a browser reports Shift, so on phones the return key starts a new line.
+  function sendOnEnter(event) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey !== false || isComposing) return;
+    event.preventDefault();
+    sendText();
+  }
+
   async function sendPhoto() {
     const [photo] = await pickPhotos({ max: 1 });
-    if (photo) queueMessage(conversationId, { photo: await holdPhoto(photo) });
+    if (photo) queueMessage(conversationId, { photo });
   }
 
   return (
@@ -35,7 +42,7 @@ export function Composer({ conversationId }) {
           {excess} too many.
         </Text>
       )}
-      <Stack row gap={2}>
+      <Stack row gap={2} align="flex-end">
         <IconButton
           icon="camera-outline"
           label="Send a photo"
@@ -43,14 +50,13 @@ export function Composer({ conversationId }) {
         />
         <Input
           label="Message"
-          placeholder="Write a message"
+          placeholder="Message"
           value={draft}
           invalid={excess > 0}
           onChangeText={(value) => saveDraft(conversationId, value)}
-          onSubmitEditing={sendText}
-          enterKeyHint="send"
-          submitBehavior="submit"
-          blurOnSubmit={false}
+          onKeyPress={sendOnEnter}
+          multiline
+          compact
           style={styles.input}
         />
         <IconButton

@@ -14,7 +14,7 @@ import {
   toast,
 } from '../../../components/ui';
 import { Limits } from '../../../generated/limits';
-import { heldUri, holdPhoto, releasePhoto } from '../../../services/heldPhotos';
+import { heldUri } from '../../../services/heldPhotos';
 import { pickPhotos } from '../../../services/photos';
 import { writeEntry } from '../../../state/journalQueue';
 import { useStyles } from '../JournalScreen.styles';
@@ -31,12 +31,11 @@ function HeldPhotosField({ name }) {
     const picked = await pickPhotos({
       max: Limits.journalPhotos - photos.length,
     });
-    onChange([...photos, ...(await Promise.all(picked.map(holdPhoto)))]);
+    onChange([...photos, ...picked]);
   }
 
   function remove(photo) {
     onChange(photos.filter(({ id }) => id !== photo.id));
-    releasePhoto(photo);
   }
 
   return (

@@ -10,6 +10,8 @@ import {
 } from '../../../components/ui';
 import { ItemStatus } from '../../../generated/enums';
 import { photosOf } from '../../../state/unsentPhotos';
+import { photoSource } from '../../../state/uploads';
+import { useLargeText } from '../../../theme';
 import { itemStatuses } from '../../../utils/labels';
 import { formatMoneyShort } from '../../../utils/money';
 import { useStyles } from '../ListingsScreen.styles';
@@ -18,6 +20,7 @@ import { UploadRetry } from './UploadRetry';
 export function ListingCard({ item, onMore }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLarge = useLargeText();
   const isSold = item.status === ItemStatus.SOLD;
   const isForSale = Boolean(item.salePriceCents) && !isSold;
   const status = itemStatuses[item.status];
@@ -29,15 +32,15 @@ export function ListingCard({ item, onMore }) {
       <Stack row gap={0}>
         <Tappable
           label={`${item.title}, ${price} a day, ${status.label}${isForSale ? ', For sale' : ''}`}
-          style={styles.summary}
+          style={[styles.summary, isLarge && styles.stacked]}
           onPress={() =>
             navigation.navigate(isSold ? 'Item' : 'ListingEditor', {
               itemId: item.id,
             })
           }
         >
-          <Photo thumb url={cover?.url ?? cover?.uri} style={styles.photo} />
-          <Stack grow gap={1}>
+          <Photo thumb url={cover && photoSource(cover)} style={styles.photo} />
+          <Stack grow={!isLarge} gap={1}>
             <Text variant="strong" numberOfLines={2}>
               {item.title}
             </Text>

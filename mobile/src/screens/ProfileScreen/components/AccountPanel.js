@@ -3,16 +3,34 @@ import { deleteAccount, signOut } from '../../../api/auth';
 import { confirm, Notice, Panel, Row, toast } from '../../../components/ui';
 import { useBusyPress } from '../../../hooks/useBusyPress';
 import { openTab } from '../../../navigation/navigationRef';
+import { useChatQueue } from '../../../state/chatQueue';
+import { useJournalQueue } from '../../../state/journalQueue';
 import { useOnline } from '../../../state/network';
+import { plural } from '../../../utils/text';
 import { AboutSheet } from './AboutSheet';
 
 const CONFLICT = 409;
 
+function describeUnsent() {
+  const { messages } = useChatQueue.getState();
+  const { entries } = useJournalQueue.getState();
+  return [
+    messages.length > 0 && plural(messages.length, 'message'),
+    entries.length > 0 &&
+      plural(entries.length, 'journal entry', 'journal entries'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
 async function askToSignOut() {
+  const unsent = describeUnsent();
   const agreed = await confirm({
     title: 'Sign out?',
-    message:
-      'Drafts, unsent messages and unsynced journal entries on this device will be removed. Your orders and chats stay in your account.',
+    message: unsent
+      ? `Not sent yet: ${unsent}. Signing out deletes what is unsent, and your drafts. Stay signed in until you are online to keep them.`
+      : 'Drafts on this device will be removed. Your orders and chats stay in your account.',
+    danger: Boolean(unsent),
     confirmLabel: 'Sign out',
   });
   if (agreed) await signOut();
