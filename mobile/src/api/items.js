@@ -1,4 +1,5 @@
 import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
+import { createAccountStore } from '../state/accountStore';
 import { api } from './client';
 import { usePagedQuery } from './paging';
 import { queryClient } from './queryClient';
@@ -44,11 +45,38 @@ export function useMyItems({ sold }) {
   });
 }
 
+const NO_ATTEMPT = { first: null, id: null };
+const attempt = createAccountStore('unanswered-item', () => NO_ATTEMPT);
+
+/**
+ * A second try can differ from the first, as when a photo has uploaded meanwhile. The
+ * first may have arrived, so it is repeated as it was and the item is then changed.
+ */
+async function createItem(fields) {
+  if (attempt.getState().first?.title !== fields.title)
+    attempt.setState({ first: fields, id: null });
+  let { first, id } = attempt.getState();
+  try {
+    let item = id ? null : await postOnce('/items', first);
+    if (first !== fields) {
+      id ??= item.id;
+      attempt.setState({ id });
+      item = await api.patch(`/items/${id}`, fields);
+    }
+    attempt.setState(NO_ATTEMPT);
+    return item;
+  } catch (error) {
+    const mayExist = error.unanswered || (id && error.status !== 404);
+    if (!mayExist) attempt.setState(NO_ATTEMPT);
+    throw error;
+  }
+}
+
 /** Creates the item, or with an `id` changes only the given fields. */
 export const useSaveItem = () =>
   useWrite({
     mutationFn: ({ id, ...fields }) =>
-      id ? api.patch(`/items/${id}`, fields) : postOnce('/items', fields),
+      id ? api.patch(`/items/${id}`, fields) : createItem(fields),
     // The editor opens on the cached item, so that must not lag behind a save.
     onSuccess: (item) =>
       queryClient.setQueryData(
