@@ -40,6 +40,11 @@ const NO_FORWARD_REF = {
   message: 'Imports run one way.',
 };
 
+const BARE_TEXT = {
+  selector: String.raw`JSXElement[openingElement.name.name!=/^(Text|Notice)$/] > :matches(JSXText[value=/\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
+  message: 'A phone refuses text outside a Text, even a space.',
+};
+
 const APP_IMPORTS = [
   {
     name: 'react-native',
@@ -136,7 +141,7 @@ module.exports = [
         {
           patterns: [
             {
-              regex: '^(?!\\.|date-fns|@date-fns/|uuid$)',
+              regex: '^(?!\\.|date-fns|@date-fns/|lru-cache$|uuid$)',
               message: 'Rules are pure functions with no I/O.',
             },
           ],
@@ -176,6 +181,7 @@ module.exports = [
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'no-restricted-imports': ['error', { paths: APP_IMPORTS }],
+      'no-restricted-syntax': ['error', BARE_TEXT],
     },
   },
   {
@@ -205,6 +211,7 @@ module.exports = [
       'no-restricted-globals': ['error', 'fetch', 'WebSocket'],
       'no-restricted-syntax': [
         'error',
+        BARE_TEXT,
         {
           selector: `Literal[value=${COLOUR}]`,
           message: 'Take colours from the theme.',

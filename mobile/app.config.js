@@ -51,7 +51,7 @@ module.exports = {
     themeColor: PAGE.dark,
     description: 'Rent baby gear from local parents.',
   },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     [
       'expo-splash-screen',
@@ -93,7 +93,8 @@ module.exports = {
       'react-native-maps',
       {
         iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY,
-        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY,
+        // With no key at all Android's map crashes the app; with a wrong one it stays blank.
+        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY ?? 'not-set',
       },
     ],
     'expo-localization',

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { makeStyles } from '../../theme';
 import { IconButton, Stack, Text } from '../ui';
 import { useGoBack } from './useGoBack';
@@ -9,6 +10,7 @@ export const SlidesUpContext = createContext(false);
 function BackButton({ onPress }) {
   const goBack = useGoBack();
   const slidesUp = useContext(SlidesUpContext);
+  useHardwareBack(onPress);
   return (
     <IconButton
       variant="outlined"
@@ -42,7 +44,8 @@ export function ScreenHeader({ title, subtitle, large, actions, onBack }) {
           <Text
             variant={large ? 'body' : 'caption'}
             color="quiet"
-            numberOfLines={2}
+            numberOfLines={large ? 2 : 1}
+            maxFontSizeMultiplier={1.4}
           >
             {subtitle}
           </Text>

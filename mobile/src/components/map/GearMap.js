@@ -22,7 +22,7 @@ import { googleStyle } from './googleStyle';
 import { MapPin, OriginDot } from './MapPin';
 
 // An iOS build has Google's map only if it was given a key; without one it shows Apple's.
-const provider =
+const chooseProvider = () =>
   Platform.OS === 'android' || Constants.expoConfig.extra.hasIosMapsKey
     ? PROVIDER_GOOGLE
     : undefined;
@@ -51,6 +51,7 @@ function SizedMap({
 }) {
   const theme = useTheme();
   const map = useRef(null);
+  const [isReady, setReady] = useState(false);
   // Only Google's map says whether a move was a gesture, so touches are noted here.
   const movedByUser = useRef(false);
   const customMapStyle = useMemo(() => googleStyle(theme), [theme]);
@@ -61,12 +62,19 @@ function SizedMap({
   };
   const focusRegion = regionOf(cameraFor(focus, size), size);
 
-  function showFocus() {
+  // Apple's map may not report where it is put, so the view is reported from here too.
+  function showFocus(duration) {
     movedByUser.current = false;
-    map.current.animateToRegion(focusRegion, MOVE_MS);
+    map.current.animateToRegion(focusRegion, duration);
+    report(focusRegion);
   }
 
-  const onNewFocus = useEffectEvent(showFocus);
+  // The first move is a jump: an animation to where Apple's map already is mutes its next report.
+  const onReady = useEffectEvent(() => showFocus(0));
+  const onNewFocus = useEffectEvent(() => isReady && showFocus(MOVE_MS));
+  useEffect(() => {
+    if (isReady) onReady();
+  }, [isReady]);
   useEffect(() => {
     onNewFocus();
   }, [focus]);
@@ -95,11 +103,12 @@ function SizedMap({
     <MapView
       ref={map}
       aria-label={label}
-      provider={provider}
+      provider={chooseProvider()}
       style={StyleSheet.absoluteFill}
       initialRegion={focusRegion}
-      mapPadding={{ ...insets, left: 0, right: 0 }}
-      onMapReady={showFocus}
+      // Android's map crashes on a padding that changes before it is ready.
+      mapPadding={{ ...(isReady ? insets : NO_INSETS), left: 0, right: 0 }}
+      onMapReady={() => setReady(true)}
       customMapStyle={customMapStyle}
       userInterfaceStyle={theme.dark ? 'dark' : 'light'}
       rotateEnabled={false}
@@ -129,7 +138,8 @@ function SizedMap({
       )}
       {pins.map((pin) => (
         <Marker
-          key={pin.id}
+          // Android draws a marker into a picture, and again only when its size changes.
+          key={`${pin.id} ${pin.text} ${pin.selected}`}
           coordinate={coordinateOf(pin)}
           anchor={CENTRED}
           zIndex={pin.selected ? 2 : 1}

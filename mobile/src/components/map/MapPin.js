@@ -7,7 +7,7 @@ export function MapPin({ text, icon, isCluster, selected }) {
   const styles = useStyles();
   const filled = isCluster || selected;
   return (
-    <View style={styles.target}>
+    <View collapsable={false} style={styles.target}>
       <View
         style={[
           styles.pill,

@@ -124,7 +124,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     marginBottom: -3,
     pointerEvents: 'none',
   },
-  buttons: { position: 'absolute', bottom: space(2) },
+  // The bottom corners hold the map maker's logo and legal link, which must stay in sight.
+  buttons: { position: 'absolute', top: space(2) },
   left: { left: space(2) },
   right: { right: space(2) },
 }));

@@ -115,11 +115,7 @@ function CityFinder({ onChoose, onLocate, recent = [], locationFailure }) {
               onPress={locate}
             />
           </View>
-          <CityRows
-            cities={recent}
-            icon="time-outline"
-            onChoose={onChoose}
-          />{' '}
+          <CityRows cities={recent} icon="time-outline" onChoose={onChoose} />
         </View>
       )}
       <Text

@@ -8,6 +8,7 @@ import { Form, useAppForm } from '../../../components/form';
 import { Screen } from '../../../components/layout';
 import { AboutFields, AreaFields } from '../../../components/store/StoreFields';
 import { Button, ProgressBar, Stack, Text } from '../../../components/ui';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { PayoutStep } from './PayoutStep';
 
 const [ABOUT, AREA, PAYOUTS] = [0, 1, 2];
@@ -32,6 +33,7 @@ export function WizardSteps({ store, home }) {
   });
   const step = useWatch({ control: form.control, name: 'step' });
   const goTo = (next) => form.setValue('step', next);
+  useHardwareBack(step > ABOUT && (() => goTo(step - 1)));
 
   const saveStore = form.submit(async ({ name, bio, address, lat, lng }) => {
     const fields = { name, bio, address, lat, lng };

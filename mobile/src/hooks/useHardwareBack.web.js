@@ -1,0 +1,2 @@
+// The browser's back button belongs to its history.
+export function useHardwareBack() {}
