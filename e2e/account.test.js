@@ -209,7 +209,7 @@ test('a cold start with no network shows what was saved and stays signed in', as
   await app.page.reload();
   await app.see('You are offline');
   await app.see('Olga');
-  await app.see('saved against new');
+  await app.see('saved by renting');
   expect(await app.control('Delete account').isDisabled()).toBe(true);
 });
 

@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Multi-line fields grow with their text, as they do on phones. */
+      textarea {
+        field-sizing: content;
+      }
       /* A covered screen keeps its size, or its lists would lose their place. */
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -3,7 +3,8 @@ import { addHours, dayIn, formatRange } from '../rules/days';
 import { Actor, LinkType } from '../rules/enums';
 import { Limits } from '../rules/limits';
 
-function about(order, userId, { kind, title, text }) {
+/** An event's `notice` stands in for a timeline text that tells its reader too little. */
+function about(order, userId, { kind, title, text, notice = text }) {
   const [first, ...more] = order.lines;
   const gear =
     more.length > 0 ? `${first.title} and ${more.length} more` : first.title;
@@ -11,7 +12,7 @@ function about(order, userId, { kind, title, text }) {
     userId,
     kind: `order_${kind}`,
     title,
-    body: `${gear}, ${formatRange(order)}. ${text}`,
+    body: `${gear}, ${formatRange(order)}. ${notice}`,
     link: { type: LinkType.ORDER, id: order.id },
   };
 }

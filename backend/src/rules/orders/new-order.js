@@ -59,6 +59,7 @@ export function draftRequest(
   draft.record('request', Actor.CUSTOMER, {
     title: order.trial ? 'New trial request' : 'New request',
     text: `The family sent the request, and ${amount(order, order.totalCents)} was authorised.`,
+    notice: `You would earn ${amount(order, order.earningsCents)}.`,
   });
   return draft;
 }

@@ -4,6 +4,7 @@ import { makeStyles, MAX_TEXT_SCALE, scaleText, useTheme } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
 import { RevealContext } from '../ui/RevealingScroll';
 
+/** A `multiline` input that is `compact` starts as one line and grows with its text. */
 export function Input({
   label,
   icon,
@@ -11,6 +12,7 @@ export function Input({
   trailing,
   invalid,
   multiline,
+  compact,
   onFocus,
   onBlur,
   style,
@@ -57,7 +59,10 @@ export function Input({
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
         style={scaleText(
-          [styles.input, multiline && styles.multiline],
+          [
+            styles.input,
+            multiline && (compact ? styles.growing : styles.multiline),
+          ],
           MAX_TEXT_SCALE,
         )}
         {...props}
@@ -124,6 +129,12 @@ const useStyles = makeStyles(
       paddingTop: space(4),
       paddingBottom: space(4),
       textAlignVertical: 'top',
+    },
+    growing: {
+      minHeight: 44,
+      maxHeight: 132,
+      paddingTop: 12,
+      paddingBottom: 12,
     },
     text: { flex: 1, fontSize: 16, paddingVertical: space(2) },
   }),

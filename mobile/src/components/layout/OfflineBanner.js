@@ -14,7 +14,12 @@ export function OfflineBanner({ style }) {
       style={[styles.banner, style]}
     >
       <Icon name="cloud-offline-outline" size={16} color="waiting" />
-      <Text variant="caption" color="waiting" style={styles.text}>
+      <Text
+        variant="caption"
+        color="waiting"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         You are offline. Some actions are paused.
       </Text>
     </Stack>

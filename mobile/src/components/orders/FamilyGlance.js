@@ -7,7 +7,7 @@ function trackRecord({ completedRentals, memberSince }) {
     completedRentals > 0
       ? plural(completedRentals, 'completed rental')
       : 'First rental';
-  return `${rentals} · Member since ${formatMonth(memberSince)}`;
+  return `${rentals} · Joined ${formatMonth(memberSince)}`;
 }
 
 export function FamilyGlance({ customer }) {

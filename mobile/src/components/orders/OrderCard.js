@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles, useLargeText, useTheme } from '../../theme';
 import { formatRange } from '../../utils/days';
-
 import { formatMoney } from '../../utils/money';
 import { plural } from '../../utils/text';
 import { Divider, Icon, Panel, Stack, Text } from '../ui';
@@ -26,6 +25,7 @@ function NextLine({ step }) {
 export function OrderCard({ order }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLarge = useLargeText();
   const step = describeNextStep(order);
   const dates = formatRange(order.start, order.end);
   const amount = formatMoney(
@@ -36,12 +36,12 @@ export function OrderCard({ order }) {
   return (
     <Panel onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Stack row>
-        <ItemThumbs items={order.items} />
+        {!isLarge && <ItemThumbs items={order.items} />}
         <Stack grow gap={1}>
           <Text variant="strong" numberOfLines={2}>
             {orderTitle(order)}
           </Text>
-          <Stack row gap={2} justify="space-between">
+          <Stack row={!isLarge} gap={isLarge ? 1 : 2} justify="space-between">
             <Text
               variant="caption"
               color="quiet"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles, useLargeText } from '../../theme';
 import { formatDay, formatRange } from '../../utils/days';
 import { formatMoney } from '../../utils/money';
 import { Stack, Text } from '../ui';
@@ -10,6 +10,7 @@ const percent = (share) => `${share * 100}%`;
 /** Competing requests on one axis of days. With `chosenId`, the others are drawn as losing. */
 export function RivalsTimeline({ contenders, currency, chosenId }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const { start, end, bars } = layOut(contenders);
   return (
     <Stack>
@@ -17,8 +18,8 @@ export function RivalsTimeline({ contenders, currency, chosenId }) {
         const loses = Boolean(chosenId) && bar.id !== chosenId;
         return (
           <Stack key={bar.id} gap={1} accessible>
-            <Stack row gap={2} align="flex-start">
-              <Text variant="label" style={styles.name}>
+            <Stack row={!isLarge} gap={isLarge ? 0 : 2} align="flex-start">
+              <Text variant="label" style={!isLarge && styles.name}>
                 {bar.customerName}
                 <Text variant="caption" color="quiet">
                   {` · ${formatRange(bar.start, bar.end)}`}
@@ -40,7 +41,7 @@ export function RivalsTimeline({ contenders, currency, chosenId }) {
           </Stack>
         );
       })}
-      <Stack row justify="space-between" aria-hidden>
+      <Stack row wrap gap={1} justify="space-between" aria-hidden>
         <Text variant="caption" color="quiet">
           {formatDay(start)}
         </Text>

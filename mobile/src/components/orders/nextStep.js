@@ -1,4 +1,4 @@
-import { NextStep } from '../../generated/enums';
+import { NextStep, OrderAction } from '../../generated/enums';
 import { formatDay } from '../../utils/days';
 import { formatInstant } from '../../utils/instants';
 import { formatMoney } from '../../utils/money';
@@ -87,11 +87,13 @@ const STEPS = {
       ? `Report any damage by ${by}. Then ${payoutLine(order)}.`
       : `${other} has until ${by} to check it. Then the order completes${order.depositCents > 0 ? ' and your deposit is released' : ''}.`,
   }),
-  [NextStep.CLAIM]: () => ({
+  [NextStep.CLAIM]: ({ order }) => ({
     icon: 'shield-half',
     tone: 'waiting',
-    title: 'Support is deciding on a claim',
-    text: 'The deposit stays held until then. No more than the claim can be taken from it.',
+    title: order.actions.includes(OrderAction.ANSWER_CLAIM)
+      ? 'A claim needs your answer'
+      : 'Support is deciding on a claim',
+    text: 'The deposit stays held until support has decided. No more than the claim can be taken from it.',
   }),
   [NextStep.PROBLEM]: ({ provider, other }) => ({
     icon: 'flag',

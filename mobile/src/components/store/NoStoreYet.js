@@ -5,7 +5,7 @@ export function NoStoreYet() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="storefront-outline"
+      illustration="outing"
       title="Rent out what they have outgrown"
       message="A store is free and takes about ten minutes. You set the prices and answer every request yourself."
       action={{

@@ -89,7 +89,7 @@ const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
   danger: { borderColor: colors.bad },
   quiet: { paddingHorizontal: space(2) },
   compact: { minHeight: touch, minWidth: touch },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: space(1) },
   blocked: { opacity: 0.45 },
   content: {
     flexDirection: 'row',

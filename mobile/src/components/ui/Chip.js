@@ -20,12 +20,7 @@ export function Chip({
       {icon && (
         <Icon name={icon} size={16} color={selected ? color : 'accent'} />
       )}
-      <Text
-        variant="label"
-        color={color}
-        numberOfLines={1}
-        style={styles.label}
-      >
+      <Text variant="label" color={color} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -76,7 +71,8 @@ const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
-    borderRadius: radius.pill,
+    paddingVertical: space(1),
+    borderRadius: touch / 2,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.panel,

@@ -2,15 +2,27 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Illustration } from './Illustration';
 import { Text } from './Text';
 
-export function EmptyState({ icon, title, message, action, style }) {
+export function EmptyState({
+  icon,
+  illustration,
+  title,
+  message,
+  action,
+  style,
+}) {
   const styles = useStyles();
   return (
     <View style={[styles.box, style]}>
-      <View style={styles.circle}>
-        <Icon name={icon} size={44} color="accent" />
-      </View>
+      {illustration ? (
+        <Illustration name={illustration} style={styles.illustration} />
+      ) : (
+        <View style={styles.circle}>
+          <Icon name={icon} size={44} color="accent" />
+        </View>
+      )}
       <Text variant="section" align="center">
         {title}
       </Text>
@@ -53,8 +65,9 @@ const useStyles = makeStyles(({ colors, space }) => ({
     justifyContent: 'center',
     gap: space(2),
     paddingVertical: space(10),
-    paddingHorizontal: space(4),
+    paddingHorizontal: space(2),
   },
+  illustration: { marginBottom: space(3) },
   circle: {
     width: 100,
     height: 100,
@@ -65,5 +78,5 @@ const useStyles = makeStyles(({ colors, space }) => ({
     justifyContent: 'center',
   },
   message: { maxWidth: 300 },
-  action: { marginTop: space(4), paddingHorizontal: space(7) },
+  action: { minWidth: 168, maxWidth: '100%', marginTop: space(4) },
 }));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../theme';
+import { makeStyles, useLargeText, useTheme } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
@@ -22,13 +22,16 @@ export function Notice({
   children,
 }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const { text, wash } = useTheme().tones[tone];
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: wash }, style]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} style={{ color: text }} />
+      {!isLarge && (
+        <Icon name={icon ?? TONE_ICONS[tone]} style={{ color: text }} />
+      )}
       <Stack grow gap={1}>
         {Boolean(title) && (
           <Text variant="label" style={{ color: text }}>
@@ -60,6 +63,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   message: { fontSize: 14, lineHeight: 20 },
   action: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     marginTop: space(1),
     backgroundColor: colors.panel,
   },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles, useLargeText } from '../../theme';
 import { Badge, labelWithBadge } from './Badge';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
@@ -20,22 +20,27 @@ export function Row({
   disabled,
 }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const Box = onPress ? Tappable : View;
   const spoken =
     label ??
     labelWithBadge([title, subtitle, value].filter(Boolean).join(', '), badge);
   return (
     <Box
-      style={[styles.row, disabled && styles.disabled]}
+      style={[
+        styles.row,
+        isLarge && styles.wrapping,
+        disabled && styles.disabled,
+      ]}
       {...(onPress && { onPress, disabled, label: spoken })}
     >
-      {leading}
-      {icon && (
+      {!isLarge && leading}
+      {icon && !isLarge && (
         <View style={[styles.tile, danger && styles.dangerTile]}>
           <Icon name={icon} size={18} color={danger ? 'bad' : 'accent'} />
         </View>
       )}
-      <Stack grow gap={0}>
+      <Stack gap={0} style={isLarge ? styles.wideWords : styles.words}>
         <Text variant="strong" color={danger ? 'bad' : 'text'}>
           {title}
         </Text>
@@ -61,9 +66,10 @@ export function Row({
 
 export function ValueLine({ label, value, hint, strong, color }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   return (
-    <Stack row align="flex-start">
-      <Stack grow gap={0}>
+    <Stack row wrap={isLarge} align="flex-start" style={styles.line}>
+      <Stack gap={0} style={isLarge ? styles.wholeWords : styles.words}>
         <Text
           variant={strong ? 'strong' : 'body'}
           color={strong ? 'text' : 'quiet'}
@@ -81,7 +87,7 @@ export function ValueLine({ label, value, hint, strong, color }) {
         plain
         color={color}
         align="right"
-        style={styles.amount}
+        style={[styles.amount, isLarge && styles.wholeAmount]}
       >
         {value}
       </Text>
@@ -98,6 +104,12 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     paddingHorizontal: space(4),
     paddingVertical: space(3),
   },
+  wrapping: { flexWrap: 'wrap', rowGap: space(1) },
+  words: { flex: 1 },
+  wideWords: { flexGrow: 1, flexBasis: '75%' },
+  line: { rowGap: 0 },
+  wholeWords: { flexGrow: 1, flexShrink: 1 },
+  wholeAmount: { maxWidth: '100%', marginLeft: 'auto' },
   disabled: { opacity: 0.45 },
   tile: {
     width: 36,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles, useLargeText } from '../../theme';
 import { Badge, labelWithBadge } from './Badge';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -7,8 +7,13 @@ import { Text } from './Text';
 
 export function Segmented({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const flexWrap = useLargeText() ? 'wrap' : 'nowrap';
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { flexWrap }, style]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         const color = chosen ? 'onFill' : 'quiet';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { styleOnce, useTheme } from '../../theme';
 
 export function Stack({
   gap = 3,
@@ -12,12 +12,14 @@ export function Stack({
   ...props
 }) {
   const theme = useTheme();
-  const layout = {
+  const key = ['stack', gap, row, wrap, align, justify, grow].join();
+  const layout = styleOnce(key, () => ({
     gap: theme.space(gap),
     flexDirection: row ? 'row' : 'column',
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align ?? (row ? 'center' : 'stretch'),
     justifyContent: justify,
-  };
-  return <View style={[layout, grow && { flex: 1 }, style]} {...props} />;
+    ...(grow && { flex: 1 }),
+  }));
+  return <View style={[layout, style]} {...props} />;
 }

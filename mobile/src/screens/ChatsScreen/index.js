@@ -31,7 +31,7 @@ export default function ChatsScreen() {
         skeleton={<SkeletonList height={80} />}
         empty={
           <EmptyState
-            icon="chatbubbles-outline"
+            illustration="talk"
             title="No chats yet"
             {...WHEN_EMPTY[role]}
           />

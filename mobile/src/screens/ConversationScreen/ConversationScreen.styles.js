@@ -4,7 +4,8 @@ export const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
   fill: { flex: 1 },
   banner: { marginHorizontal: gutter, marginBottom: space(2) },
   messages: { paddingHorizontal: gutter, paddingVertical: space(2) },
-  message: { alignItems: 'flex-start', gap: 2, paddingVertical: space(1) },
+  message: { alignItems: 'flex-start', gap: 2, paddingBottom: space(3) },
+  continued: { paddingBottom: space(1) },
   ownMessage: { alignItems: 'flex-end' },
   bubble: {
     maxWidth: '84%',

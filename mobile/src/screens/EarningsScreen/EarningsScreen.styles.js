@@ -1,5 +1,5 @@
 import { makeStyles } from '../../theme';
 
 export const useStyles = makeStyles(({ space }) => ({
-  figure: { flexGrow: 1, flexBasis: 130, gap: space(1) },
+  figure: { flexGrow: 1, minWidth: '45%', gap: space(1) },
 }));

@@ -4,6 +4,7 @@ export const useStyles = makeStyles(({ colors, radius, space }) => ({
   half: { flexGrow: 1, flexBasis: 120 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space(1) },
   cell: { width: '25%', padding: space(1) },
+  wideCell: { width: '50%' },
   category: {
     flexGrow: 1,
     minHeight: 72,

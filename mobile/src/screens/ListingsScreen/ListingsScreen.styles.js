@@ -15,5 +15,6 @@ export const useStyles = makeStyles(({ colors, radius, space }) => ({
     alignItems: 'center',
     gap: space(3),
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   photo: { width: 84, height: 84, borderRadius: radius.button },
 }));

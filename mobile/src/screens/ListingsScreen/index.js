@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useMyItems } from '../../api/items';
 import { useMyStore } from '../../api/stores';
 import { PagedList, QueryBoundary, Screen } from '../../components/layout';
+import { NoItemsYet } from '../../components/store/NoItemsYet';
 import { NoStoreYet } from '../../components/store/NoStoreYet';
 import { StoreStatusNotice } from '../../components/store/StoreStatusNotice';
 import {
@@ -69,12 +70,7 @@ export default function ListingsScreen({ navigation }) {
       message="Give an item a sale price, and a family can keep it after trying it."
     />
   ) : (
-    <EmptyState
-      icon="camera-outline"
-      title="Add your first item."
-      message="A photo, a title and a daily price get you most of the way."
-      action={{ label: 'Add your first item', onPress: addItem }}
-    />
+    <NoItemsYet />
   );
 
   return (

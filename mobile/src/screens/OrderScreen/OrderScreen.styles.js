@@ -5,6 +5,7 @@ const DOT = 10;
 export const useStyles = makeStyles(({ colors, radius, space }) => ({
   headline: { padding: space(4), borderRadius: radius.panel },
   headlineTitle: { flex: 1 },
+  day: { flexGrow: 1, minWidth: '45%' },
   inset: { padding: space(4) },
   rail: { width: DOT, alignItems: 'center' },
   dot: {

@@ -4,7 +4,6 @@ import { useOrders } from '../../api/orders';
 import { PagedList, Screen } from '../../components/layout';
 import { needsAnswer, OrderCard } from '../../components/orders';
 import {
-  Button,
   EmptyState,
   IconButton,
   Segmented,
@@ -32,21 +31,21 @@ const WHEN_EMPTY = {
   },
 };
 
-function useWaitingCount(role, tab) {
-  return useOrders(role, tab).data?.results.filter(needsAnswer).length;
-}
-
 const renderOrder = ({ item }) => <OrderCard order={item} />;
 
 export default function OrdersScreen({ navigation }) {
   const styles = useStyles();
   const role = useRole();
   const hasStore = Boolean(useMe().data.storeId);
-  const [tab, setTab] = useState(OrderTab.UPCOMING);
+  const upcoming = useOrders(role, OrderTab.UPCOMING).data?.results;
+  const active = useOrders(role, OrderTab.ACTIVE).data?.results;
+  const [chosenTab, setTab] = useState(null);
+  const isAllActive = upcoming?.length === 0 && active?.length > 0;
+  const tab = chosenTab ?? (isAllActive ? OrderTab.ACTIVE : OrderTab.UPCOMING);
   const orders = useOrders(role, tab);
   const waiting = {
-    [OrderTab.UPCOMING]: useWaitingCount(role, OrderTab.UPCOMING),
-    [OrderTab.ACTIVE]: useWaitingCount(role, OrderTab.ACTIVE),
+    [OrderTab.UPCOMING]: upcoming?.filter(needsAnswer).length,
+    [OrderTab.ACTIVE]: active?.filter(needsAnswer).length,
   };
 
   const storeTools = role === Role.PROVIDER && hasStore && (
@@ -57,9 +56,8 @@ export default function OrdersScreen({ navigation }) {
         label="Earnings"
         onPress={() => navigation.navigate('Earnings')}
       />
-      <Button
-        compact
-        variant="secondary"
+      <IconButton
+        variant="outlined"
         icon="calendar-outline"
         label="Schedule"
         onPress={() => navigation.navigate('Schedule')}
@@ -92,7 +90,7 @@ export default function OrdersScreen({ navigation }) {
         skeleton={<SkeletonList height={170} count={3} />}
         empty={
           <EmptyState
-            icon="receipt-outline"
+            illustration="outing"
             title={TABS.find(({ value }) => value === tab).empty}
             {...WHEN_EMPTY[role]}
           />

@@ -1,7 +1,8 @@
 import { makeStyles } from '../../theme';
 
 export const useStyles = makeStyles(({ colors, radius, space }) => ({
-  name: { marginTop: space(2) },
+  name: { alignSelf: 'stretch', marginTop: space(2) },
+  figureBox: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   figure: { fontVariant: ['tabular-nums'] },
   figureDivider: {
     width: 1,
@@ -9,6 +10,8 @@ export const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.outline,
   },
   inset: { paddingHorizontal: space(4), paddingVertical: space(3) },
+  payoutState: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  wideState: { flexBasis: '70%' },
   dotSlot: { width: 36, alignItems: 'center' },
   dot: {
     width: 10,

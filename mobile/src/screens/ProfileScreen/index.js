@@ -49,8 +49,9 @@ export default function ProfileScreen({ navigation }) {
     >
       <Identity me={me.data} />
       <Segmented label="Role" options={ROLES} value={role} onChange={setRole} />
+      {role === Role.PROVIDER && <StorePanel />}
       <CommunityFigures query={community} />
-      <StorePanel />
+      {role === Role.CUSTOMER && <StorePanel />}
       <SettingsPanel me={me.data} />
       {isSandbox && <SandboxPanel />}
       <AccountPanel />

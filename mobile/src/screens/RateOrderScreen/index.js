@@ -48,6 +48,7 @@ function RatingForm({ order }) {
           <StarsField
             name="stars"
             label="How was it?"
+            size={42}
             rules={{ required: 'Choose from 1 to 5 stars.' }}
           />
           <TextField

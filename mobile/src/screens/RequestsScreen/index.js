@@ -3,9 +3,10 @@ import { useOrderCounts, useRequests } from '../../api/orders';
 import { PagedList, Screen } from '../../components/layout';
 import { groupRivals } from '../../components/orders';
 import { useActionFlow } from '../../components/orders/actions';
-import { EmptyState, SkeletonList } from '../../components/ui';
-import { openTab } from '../../navigation/navigationRef';
+import { NoStoreYet } from '../../components/store/NoStoreYet';
+import { SkeletonList } from '../../components/ui';
 import { plural } from '../../utils/text';
+import { NoRequests } from './components/NoRequests';
 import { RequestGroup } from './components/RequestGroup';
 
 function Inbox() {
@@ -33,36 +34,18 @@ function Inbox() {
           <RequestGroup requests={item.requests} onStart={start} />
         )}
         skeleton={<SkeletonList height={280} count={2} />}
-        empty={
-          <EmptyState
-            icon="file-tray-outline"
-            title="No requests waiting"
-            message="When a family asks for your gear, you answer it here."
-            action={{
-              label: 'See my listings',
-              onPress: () => openTab('Listings'),
-            }}
-          />
-        }
+        empty={<NoRequests />}
       />
       {sheet}
     </Screen>
   );
 }
 
-export default function RequestsScreen({ navigation }) {
+export default function RequestsScreen() {
   if (useMe().data.storeId) return <Inbox />;
   return (
     <Screen large title="Requests">
-      <EmptyState
-        icon="storefront-outline"
-        title="Lend what you have outgrown"
-        message="A store is free and takes about ten minutes. You set the prices and choose whom you lend to."
-        action={{
-          label: 'Open your store',
-          onPress: () => navigation.navigate('StoreWizard'),
-        }}
-      />
+      <NoStoreYet />
     </Screen>
   );
 }

@@ -33,6 +33,7 @@ export const useStyles = makeStyles(({ colors, radius, space, tones }) => ({
   },
   span: {
     minHeight: 44,
+    paddingVertical: space(1),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space(2),

@@ -4,13 +4,8 @@ import { useSchedule } from '../../api/availability';
 import { Legend } from '../../components/calendar/Legend';
 import { spanKinds } from '../../components/calendar/spans';
 import { PagedList, Screen } from '../../components/layout';
-import {
-  EmptyState,
-  IconButton,
-  Notice,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { NoItemsYet } from '../../components/store/NoItemsYet';
+import { IconButton, Notice, Stack, Text } from '../../components/ui';
 import { countDays, formatRange, shiftDay } from '../../utils/days';
 import { DueToday } from './components/DueToday';
 import { ItemWeeks } from './components/ItemWeeks';
@@ -58,30 +53,21 @@ function Overview({ schedule: { today, period, due, away }, onShow }) {
   );
 }
 
-export default function ScheduleScreen({ navigation }) {
+export default function ScheduleScreen() {
   const [from, setFrom] = useState();
   const query = useSchedule(from, { placeholderData: keepPreviousData });
   const schedule = query.data?.firstPage;
+  const hasContent = schedule?.results.length > 0 || schedule?.due.length > 0;
 
   return (
     <Screen title="Schedule" scroll={false} padded={false}>
       <PagedList
         query={query}
-        header={schedule && <Overview schedule={schedule} onShow={setFrom} />}
+        header={hasContent && <Overview schedule={schedule} onShow={setFrom} />}
         renderItem={({ item }) => (
           <ItemWeeks item={item} period={schedule.period} />
         )}
-        empty={
-          <EmptyState
-            icon="calendar-outline"
-            title="Add your first item."
-            message="Its bookings, requests and blocked days will show here."
-            action={{
-              label: 'Add an item',
-              onPress: () => navigation.navigate('ListingEditor'),
-            }}
-          />
-        }
+        empty={<NoItemsYet />}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar, Badge, Panel, Stack, Text } from '../../../components/ui';
 import { useNow } from '../../../state/serverClock';
 import { useUserId } from '../../../state/session';
+import { useLargeText } from '../../../theme';
 import { timeAgo } from '../../../utils/instants';
 
 function previewOf(message, userId) {
@@ -15,6 +16,7 @@ export function ConversationCard({ conversation }) {
   const navigation = useNavigation();
   const preview = previewOf(lastMessage, useUserId());
   const when = timeAgo(lastMessageAt, useNow());
+  const isLarge = useLargeText();
   const unread = unreadCount > 0 && `${unreadCount} unread`;
 
   return (
@@ -25,7 +27,7 @@ export function ConversationCard({ conversation }) {
       }
     >
       <Stack row>
-        <Avatar url={photoUrl} name={title} size={48} />
+        {!isLarge && <Avatar url={photoUrl} name={title} size={48} />}
         <Stack grow gap={0}>
           <Text variant="strong" numberOfLines={1}>
             {title}
@@ -35,7 +37,7 @@ export function ConversationCard({ conversation }) {
           </Text>
         </Stack>
         <Stack gap={1} align="flex-end">
-          <Text variant="caption" color="quiet">
+          <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
             {when}
           </Text>
           <Badge count={unreadCount} />

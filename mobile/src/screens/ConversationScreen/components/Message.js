@@ -39,11 +39,17 @@ function Status({ message: { clientId, createdAt, refusal } }) {
 }
 
 /** A stored message, or a queued one, which has no time yet. */
-export function Message({ message, isOwn }) {
+export function Message({ message, isOwn, isContinued }) {
   const styles = useStyles();
   const photo = message.photo ? heldUri(message.photo) : message.photoUrl;
   return (
-    <View style={[styles.message, isOwn && styles.ownMessage]}>
+    <View
+      style={[
+        styles.message,
+        isOwn && styles.ownMessage,
+        isContinued && styles.continued,
+      ]}
+    >
       {Boolean(photo) && (
         <PhotoStrip urls={[photo]} isPrivate size={PHOTO_SIZE} />
       )}
@@ -54,7 +60,7 @@ export function Message({ message, isOwn }) {
           </Text>
         </View>
       )}
-      <Status message={message} />
+      {!isContinued && <Status message={message} />}
     </View>
   );
 }

@@ -12,6 +12,14 @@ import { Message } from './Message';
 
 const keyOf = ({ senderId, clientId }) => `${senderId} ${clientId}`;
 
+const RUN_MS = 5 * 60_000;
+
+/** Messages sent in one breath share the time under the last of them. */
+const continues = (next, message) =>
+  Boolean(next?.createdAt) &&
+  next.senderId === message.senderId &&
+  new Date(next.createdAt) - new Date(message.createdAt) < RUN_MS;
+
 function useMarkRead(conversationId, newestSeq) {
   const isSeen = useIsFocused();
   const online = useOnline();
@@ -42,7 +50,7 @@ export function MessageList({ conversationId }) {
         <QueryBoundary query={history} skeleton={<SkeletonList height={56} />}>
           {() => (
             <EmptyState
-              icon="chatbubble-ellipses-outline"
+              illustration="talk"
               title="Say hello"
               message="Ask about the gear, or agree on a time and place."
             />
@@ -56,8 +64,12 @@ export function MessageList({ conversationId }) {
       inverted
       data={messages}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <Message message={item} isOwn={item.senderId === userId} />
+      renderItem={({ item, index }) => (
+        <Message
+          message={item}
+          isOwn={item.senderId === userId}
+          isContinued={continues(messages[index - 1], item)}
+        />
       )}
       ListFooterComponent={
         history.hasNextPage && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ItemThumbs, orderTitle } from '../../../components/orders';
 import { Panel, Row, Stack, Text } from '../../../components/ui';
+import { useLargeText } from '../../../theme';
 import { formatRange } from '../../../utils/days';
 import { formatMoney } from '../../../utils/money';
 
@@ -14,6 +15,7 @@ function payoutState({ money, earningsCents, problem }) {
 
 export function EarningRow({ order }) {
   const navigation = useNavigation();
+  const isLarge = useLargeText();
   const amount = formatMoney(order.earningsCents, order.currency);
   const subtitle = `${order.customer.displayName} · ${formatRange(order.start, order.end)}`;
   const payout = payoutState(order);
@@ -25,7 +27,7 @@ export function EarningRow({ order }) {
         title={orderTitle(order)}
         subtitle={subtitle}
         trailing={
-          <Stack gap={0} align="flex-end">
+          <Stack gap={0} align={isLarge ? 'flex-start' : 'flex-end'}>
             <Text variant="strong">{amount}</Text>
             <Text variant="caption" color={payout.color}>
               {payout.label}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FieldFrame, useField } from '../../../components/form';
 import { Icon, Tappable, Text } from '../../../components/ui';
 import { Category, Tag } from '../../../generated/enums';
+import { useLargeText } from '../../../theme';
 import { categories, toOptions } from '../../../utils/labels';
 import { useStyles } from '../ListingEditorScreen.styles';
 
@@ -26,6 +27,7 @@ const usualTags = (category) => USUAL_TAGS[category] ?? [];
 
 export function CategoryGrid() {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const { getValues, setValue } = useFormContext();
   const { value, onChange, error, anchorRef } = useField({
     name: 'category',
@@ -45,7 +47,10 @@ export function CategoryGrid() {
         {toOptions(categories).map((option) => {
           const chosen = option.value === value;
           return (
-            <View key={option.value} style={styles.cell}>
+            <View
+              key={option.value}
+              style={[styles.cell, isLarge && styles.wideCell]}
+            >
               <Tappable
                 role="radio"
                 label={option.label}

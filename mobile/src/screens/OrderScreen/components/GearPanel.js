@@ -12,7 +12,7 @@ const BOOKED = [OrderStatus.ACCEPTED, OrderStatus.ACTIVE];
 
 function Day({ label, day, hint }) {
   return (
-    <Stack grow gap={0} accessible>
+    <Stack gap={0} accessible style={useStyles().day}>
       <Text variant="overline" color="quiet">
         {label}
       </Text>
@@ -46,7 +46,7 @@ export function GearPanel({ order, onStart }) {
         />
       ))}
       <Stack style={styles.inset}>
-        <Stack row align="flex-start">
+        <Stack row wrap align="flex-start">
           <Day
             label="From"
             day={order.start}

@@ -10,6 +10,7 @@ import {
   arrangeActions,
   useActionFlow,
 } from '../../../components/orders/actions';
+import { LateGearWarning } from '../../../components/orders/LateGearWarning';
 import { OrderTrialPanel } from '../../../components/trials/OrderTrialPanel';
 import { ActionBar } from './ActionBar';
 import { CancelTerms } from './CancelTerms';
@@ -18,7 +19,6 @@ import { ClaimPanel } from './ClaimPanel';
 import { FamilyPanel } from './FamilyPanel';
 import { GearPanel } from './GearPanel';
 import { Headline } from './Headline';
-import { LateGearWarning } from './LateGearWarning';
 import { MeetingPanel } from './MeetingPanel';
 import { MoneyPanel } from './MoneyPanel';
 import { MoreActions } from './MoreActions';

@@ -24,7 +24,7 @@ const CREDITS = [
     url: 'https://ionic.io/ionicons',
   },
   {
-    title: 'IconPark',
+    title: 'IconPark by ByteDance',
     subtitle: 'Drawings in the demo listings, Apache 2.0',
     url: 'https://github.com/bytedance/IconPark',
   },

@@ -11,6 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../components/ui';
+import { useLargeText } from '../../../theme';
 import { formatMoneyShort } from '../../../utils/money';
 import { plural } from '../../../utils/text';
 import { useStyles } from '../ProfileScreen.styles';
@@ -23,7 +24,7 @@ const formatSavings = (savings) =>
 function Figure({ value, label }) {
   const styles = useStyles();
   return (
-    <Stack grow gap={0} accessible>
+    <Stack gap={0} accessible style={styles.figureBox}>
       <Text
         variant="detail"
         plain
@@ -50,10 +51,11 @@ function describeCity({ name, completedRentals, savings }) {
 
 function Figures({ family, city }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const [isExplaining, setExplaining] = useState(false);
   return (
     <Panel>
-      <Stack row>
+      <Stack row={!isLarge}>
         <Figure
           value={family.completedRentals}
           label={
@@ -62,10 +64,10 @@ function Figures({ family, city }) {
               : 'completed rentals'
           }
         />
-        <View style={styles.figureDivider} />
+        {!isLarge && <View style={styles.figureDivider} />}
         <Figure
           value={formatSavings(family.savings) || '0'}
-          label="saved against new"
+          label="saved by renting"
         />
       </Stack>
       <Divider />

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { PayoutStatus, StoreStatus } from '../../../generated/enums';
+import { useLargeText } from '../../../theme';
 import { useStyles } from '../ProfileScreen.styles';
 
 const PAYOUT_WORDS = {
@@ -24,10 +25,11 @@ const PAYOUT_WORDS = {
 
 function Payouts({ store }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const openPage = useOpenPayoutPage();
   const { state, action } = PAYOUT_WORDS[store.payoutStatus];
   return (
-    <Stack row style={styles.inset}>
+    <Stack row wrap={isLarge} style={styles.inset}>
       <View style={styles.dotSlot}>
         <View
           style={[
@@ -36,9 +38,12 @@ function Payouts({ store }) {
           ]}
         />
       </View>
-      <Stack grow>
-        <Text variant="strong">{state}</Text>
-      </Stack>
+      <Text
+        variant="strong"
+        style={[styles.payoutState, isLarge && styles.wideState]}
+      >
+        {state}
+      </Text>
       <Button
         variant="secondary"
         compact

@@ -7,6 +7,7 @@ import {
   TimeLeft,
 } from '../../../components/orders';
 import { ActionButton } from '../../../components/orders/actions';
+import { LateGearWarning } from '../../../components/orders/LateGearWarning';
 import {
   Icon,
   Notice,
@@ -16,7 +17,6 @@ import {
   Text,
 } from '../../../components/ui';
 import { NextStep, OrderAction } from '../../../generated/enums';
-
 import { formatMoney } from '../../../utils/money';
 import { formatDistance } from '../../../utils/text';
 import { useStyles } from '../RequestsScreen.styles';
@@ -71,6 +71,7 @@ export function RequestCard({ order, onStart }) {
       )}
       <FamilyGlance customer={order.customer} />
       <Quotation text={order.note} />
+      <LateGearWarning order={order} />
       {holdUp && (
         <Notice tone={holdUp.tone} icon={holdUp.icon} title={holdUp.title}>
           {holdUp.text}

@@ -122,12 +122,14 @@ export function ItemWeeks({ item, period }) {
               style={styles.span}
             >
               <View style={[styles.swatch, styles[span.kind]]} />
-              <Text variant="label" numberOfLines={2} style={styles.fill}>
-                {spanTitle(span)}
-              </Text>
-              <Text variant="caption" color="quiet">
-                {spanDates(span)}
-              </Text>
+              <View style={styles.fill}>
+                <Text variant="label" numberOfLines={2}>
+                  {spanTitle(span)}
+                </Text>
+                <Text variant="caption" color="quiet">
+                  {spanDates(span)}
+                </Text>
+              </View>
               <Icon name="chevron-forward" size={16} color="quiet" />
             </Tappable>
           ))}
