@@ -10,6 +10,7 @@ const LOOK_BACK_DAYS = Limits.turnaroundDays + 2;
  * `{store, items}` in the order asked for, whatever their status. One query.
  */
 export async function loadGear(db, itemIds, now) {
+  // If PostgreSQL could count the ids, it would plan this afresh on every call.
   const rows = await db.rows(sql`
     SELECT i.id, i."storeId", i.status, i.title, i.photos[1] AS "photoUrl", i.category,
       i.brand, i.model, i."pricePerDayCents", i."pricePerWeekCents", i."pricePerMonthCents",
@@ -24,7 +25,7 @@ export async function loadGear(db, itemIds, now) {
         SELECT start, "end", reason, "orderId", provisional FROM blocked_ranges
         WHERE "itemId" = i.id
           AND "end" >= ${now}::timestamptz::date - ${LOOK_BACK_DAYS}::int) b) AS blocks
-    FROM unnest(${itemIds}::uuid[]) WITH ORDINALITY AS wanted (id, position)
+    FROM unnest((SELECT ${itemIds}::uuid[])) WITH ORDINALITY AS wanted (id, position)
     JOIN items i USING (id)
     ORDER BY position`);
 

@@ -1,6 +1,6 @@
 import { Global, Module } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
-import { APP_FILTER, APP_INTERCEPTOR } from '@nestjs/core';
+import { APP_FILTER } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { Clock } from './clock';
 import { Database } from './database/database';
@@ -8,7 +8,6 @@ import { DeadlinesService } from './deadlines/deadlines.service';
 import { EventBus } from './event-bus';
 import { HealthController } from './http/health.controller';
 import { ProblemFilter } from './http/problem.filter';
-import { IdempotencyInterceptor } from './idempotency/idempotency.interceptor';
 import { IdempotencyService } from './idempotency/idempotency.service';
 
 @Global()
@@ -20,9 +19,8 @@ import { IdempotencyService } from './idempotency/idempotency.service';
     EventBus,
     IdempotencyService,
     { provide: APP_FILTER, useClass: ProblemFilter },
-    { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
   ],
-  exports: [Clock, DeadlinesService, EventBus],
+  exports: [Clock, DeadlinesService, EventBus, IdempotencyService],
 })
 export class CommonModule {
   static forRoot(settings, database) {

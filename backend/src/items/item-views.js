@@ -8,6 +8,6 @@ const SHOWN_COLUMNS =
   newPriceCents safetyConfirmed expiresOn noCrashConfirmed`.split(/\s+/);
 
 export const itemView = (row) => ({
-  ...Object.fromEntries(SHOWN_COLUMNS.map((name) => [name, row[name]])),
   trialOffer: trialOffer(row),
+  ...Object.fromEntries(SHOWN_COLUMNS.map((name) => [name, row[name]])),
 });

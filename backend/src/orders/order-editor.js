@@ -47,16 +47,14 @@ export class OrderEditor {
   /** Runs `work(draft, tx)` on an order that has caught up with its deadlines. */
   edit(orderId, work) {
     return this.db.transaction(async (tx) => {
-      const store = await lockStore(
-        tx,
-        sql`(SELECT "storeId" FROM orders WHERE id = ${orderId})`,
-      );
+      const storeId = sql`(SELECT "storeId" FROM orders WHERE id = ${orderId})`;
+      const [store, stored] = await Promise.all([
+        lockStore(tx, storeId, sql`id`),
+        readOrder(tx, orderId),
+      ]);
       if (!store) throw notFound('order');
 
-      const draft = new OrderDraft(
-        await readOrder(tx, orderId),
-        this.clock.now().toISOString(),
-      );
+      const draft = new OrderDraft(stored, this.clock.now().toISOString());
       draft.catchUp();
       await work(draft, tx);
       draft.catchUp();

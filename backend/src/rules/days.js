@@ -1,5 +1,6 @@
 // A day is a `YYYY-MM-DD` string in a store's zone. Such strings sort as dates.
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -40,19 +41,30 @@ export const earlier = (a, b) => (a < b ? a : b);
 
 export const later = (a, b) => (a > b ? a : b);
 
-/** The calendar day that a zone shows at an instant (a Date or ISO string). */
-export function dayIn(timeZone, instant) {
-  const date = new Date(instant);
-  return dayAt(date.getTime() + tzOffset(timeZone, date) * MINUTE);
+/** Asking Intl about a zone is slow, and the same questions keep coming. */
+function remembered(work) {
+  const answers = new LRUCache({
+    max: 5000,
+    memoMethod: (_key, _stale, { context }) => work(...context),
+  });
+  return (...values) => answers.memo(values.join(), { context: values });
 }
 
+const dayInMinute = remembered((timeZone, minute) =>
+  dayAt((minute + tzOffset(timeZone, new Date(minute * MINUTE))) * MINUTE),
+);
+
+/** The calendar day that a zone shows at an instant (a Date or ISO string). */
+export const dayIn = (timeZone, instant) =>
+  dayInMinute(timeZone, Math.floor(new Date(instant) / MINUTE));
+
 /** The ISO instant at which a zone's clocks show `HH:MM` on a day. */
-export function instantIn(timeZone, day, time) {
+export const instantIn = remembered((timeZone, day, time) => {
   const [year, month, date] = day.split('-').map(Number);
   const [hours, minutes] = time.split(':').map(Number);
   const local = new TZDate(year, month - 1, date, hours, minutes, timeZone);
   return new Date(local.getTime()).toISOString();
-}
+});
 
 /** ISO instants, like days, sort as strings. */
 export const addHours = (instant, hours) =>
@@ -64,7 +76,7 @@ const dayFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
 });
 
-export const formatDay = (day) => dayFormat.format(new Date(day));
+export const formatDay = remembered((day) => dayFormat.format(new Date(day)));
 
 export const formatRange = ({ start, end }) =>
   start === end ? formatDay(start) : `${formatDay(start)} – ${formatDay(end)}`;

@@ -38,7 +38,6 @@ export const toPin = (
 export function toResult(store, criteria, viewerId) {
   const { origin, range, categories } = criteria;
   return {
-    ...toPin(store, viewerId),
     city: store.city,
     currency: store.currency,
     distanceKm: Math.round(kmToStore(origin, store) * 100) / 100,
@@ -55,5 +54,7 @@ export function toResult(store, criteria, viewerId) {
       keepable: item.keepable,
     })),
     basket: categories.length > 1 ? basketOf(store.items, criteria) : undefined,
+    // Last, because Node 20 is many times slower at an object that starts with a spread.
+    ...toPin(store, viewerId),
   };
 }

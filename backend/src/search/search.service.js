@@ -69,7 +69,7 @@ export class SearchService {
   async #stores(criteria, position) {
     const { partial, limit } = position;
     const rows = await this.db.rows(storesQuery(criteria, position));
-    const stores = rows.map((row) => ({ ...row, partial }));
+    const stores = rows.map((row) => ({ partial, ...row }));
     if (partial || criteria.categories.length < 2 || stores.length > limit)
       return stores;
     return [

@@ -32,7 +32,8 @@ class Transaction extends Queryable {
 /**
  * Plain reads and writes go through `prisma`; hot paths and transactions are SQL.
  * Inside a transaction use only its `tx`: the embedded database has a single
- * connection, so anything else would wait for ever.
+ * connection, so anything else would wait for ever. Statements started together
+ * on a `tx` share a round trip, and still run one by one in the order given.
  */
 export class Database extends Queryable {
   constructor(driver) {

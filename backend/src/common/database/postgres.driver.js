@@ -3,6 +3,7 @@ import pg from 'pg';
 import { columnParsers } from './column-parsers';
 import { isConnectionLost } from './outage';
 import { PostgresListener } from './postgres-listener';
+import { StatementNames } from './statement-names';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 4000;
@@ -10,8 +11,6 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 // A database that has fallen silent cannot time a statement out itself.
 const ANSWER_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000;
 const SCRIPT_TIMEOUT_MS = 24 * 3_600_000;
-// Each prepared statement costs memory on every connection.
-const MAX_PREPARED = 500;
 
 const types = {
   getTypeParser: (oid) => columnParsers[oid] ?? pg.types.getTypeParser(oid),
@@ -21,7 +20,7 @@ const types = {
 const ignore = () => {};
 
 export class PostgresDriver {
-  #statementNames = new Map();
+  #statementNames = new StatementNames();
   #listener = null;
 
   constructor(connectionString) {
@@ -40,20 +39,12 @@ export class PostgresDriver {
       .on('error', ignore)
       .on('connect', (client) => client.on('error', ignore));
     this.prismaAdapter = new PrismaPg(this.pool, {
-      statementNameGenerator: ({ sql }) => this.#nameOf(sql),
+      statementNameGenerator: ({ sql }) => this.#statementNames.of(sql),
     });
   }
 
-  #nameOf(text) {
-    const names = this.#statementNames;
-    if (!names.has(text) && names.size < MAX_PREPARED) {
-      names.set(text, `statement_${names.size}`);
-    }
-    return names.get(text);
-  }
-
   async query(text, values, client = this.pool) {
-    const name = this.#nameOf(text);
+    const name = this.#statementNames.of(text);
     const { rows, rowCount } = await client.query({
       name,
       text,

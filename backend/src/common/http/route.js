@@ -4,8 +4,10 @@ import {
   RequestMapping,
   RequestMethod,
   SetMetadata,
+  UseInterceptors,
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiExtension, ApiOperation } from '@nestjs/swagger';
+import { IdempotencyInterceptor } from '../idempotency/idempotency.interceptor';
 
 export const ACCESS_RULE = 'access-rule';
 
@@ -33,6 +35,7 @@ export function Route(line, access, summary, status = 200) {
     SetMetadata(ACCESS_RULE, access),
     ApiOperation({ summary }),
     ApiExtension('x-access', access),
+    ...(method === 'POST' ? [UseInterceptors(IdempotencyInterceptor)] : []),
     ...(access === Access.PUBLIC ? [] : [ApiBearerAuth()]),
   );
 }

@@ -17,8 +17,7 @@ export class IdempotencyInterceptor {
 
   intercept(context, next) {
     const request = context.getArgByIndex(0);
-    const key =
-      request.method === 'POST' && request.userId && idempotencyKeyOf(request);
+    const key = request.userId && idempotencyKeyOf(request);
     if (!key) return next.handle();
     if (key.length > MAX_KEY_LENGTH) {
       throw invalid({

@@ -39,13 +39,14 @@ export class CheckoutController {
     return this.checkout.authorise(userId, requestId, input);
   }
 
+  // Above the route, so that a repeat which gets its first answer never reaches it.
+  @UseInterceptors(ReleaseOnRefusal)
   @Route(
     'POST /orders',
     Access.OWNER,
     'Request a basket with its authorised payment',
     201,
   )
-  @UseInterceptors(ReleaseOnRefusal)
   @Bind(UserId(), ValidBody(CreateOrderDto))
   place(userId, input) {
     return this.checkout.place(userId, input);

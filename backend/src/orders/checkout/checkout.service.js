@@ -61,11 +61,11 @@ export class CheckoutService {
   /** A payment that has made its order answers with that order. */
   async place(userId, input) {
     const orderId = await this.db.transaction(async (tx) => {
-      const { payoutAccountId, openRequests } = await this.#shareLocks(
-        tx,
-        userId,
-        input.itemIds[0],
-      );
+      const now = this.clock.now().toISOString();
+      const [{ payoutAccountId, openRequests }, gear] = await Promise.all([
+        this.#shareLocks(tx, userId, input.itemIds[0]),
+        loadGear(tx, input.itemIds, now),
+      ]);
       const intent = await this.intents.use(tx, input.paymentIntentId, userId);
       if (!intent) return this.#orderPaidWith(tx, input.paymentIntentId);
       if (openRequests >= Limits.openRequests) {
@@ -75,8 +75,6 @@ export class CheckoutService {
         );
       }
 
-      const now = this.clock.now().toISOString();
-      const gear = await loadGear(tx, input.itemIds, now);
       const quote = quoteBasket(gear, input, userId, now);
       assertSameQuote(quote, intent.quoteId);
 

@@ -11,9 +11,11 @@ const INSTANTS = [
 ];
 
 /** The rules compare instants as ISO strings. */
-function toOrder(row) {
-  for (const name of INSTANTS) row[name] &&= row[name].toISOString();
-  return row;
+function toOrder({ stored: order, ...additions }) {
+  for (const name of INSTANTS) {
+    order[name] &&= new Date(order[name]).toISOString();
+  }
+  return Object.assign(order, additions);
 }
 
 /**
@@ -21,8 +23,9 @@ function toOrder(row) {
  * and `columns` adds to each order.
  */
 export async function readOrders(db, rest, columns = empty) {
+  // The driver reads one JSON value much faster than fifty columns.
   const rows = await db.rows(sql`
-    SELECT o.*,
+    SELECT to_json(o) AS stored,
       CASE WHEN o.status NOT IN ('requested', 'accepted') THEN (
         SELECT to_jsonb(d) - 'orderId' FROM damage_reports d WHERE d."orderId" = o.id
       ) END AS claim,

@@ -35,8 +35,7 @@ export function orderDetail(order, context) {
   const ifAllowed = (action, value) =>
     summary.actions.includes(action) ? value() : null;
 
-  return {
-    ...summary,
+  return Object.assign(summary, {
     store: { ...summary.store, ...publicPlace },
     customer: customerWithBackground(order),
     pickup: showsAddresses ? { address, lat, lng } : null,
@@ -57,5 +56,5 @@ export function orderDetail(order, context) {
     ),
     gearOverdue: awaitsOverdueGear(order, context.today),
     review: order.review,
-  };
+  });
 }
