@@ -3,6 +3,7 @@ import { Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
+import { getStorageToken } from '@nestjs/throttler';
 import { Database } from '../common/database/database';
 import { rememberFirst } from '../common/database/stored-values';
 import { AuthController } from './auth.controller';
@@ -45,6 +46,6 @@ async function jwtOptions(config, db) {
     { provide: APP_GUARD, useClass: SessionGuard },
     { provide: APP_GUARD, useClass: RateLimitGuard },
   ],
-  exports: [GoogleTokens, SessionsService],
+  exports: [GoogleTokens, getStorageToken(), SessionsService],
 })
 export class AuthModule {}

@@ -1,35 +1,26 @@
 // A client that knows only the published names: the smallest bodies, and none of our fixtures.
 import { plainPhoto } from '../support/marketplace';
-import { TestSocket } from '../support/socket';
 import { useServer } from '../support/test-server';
 import {
+  basketOf,
   expectFields,
+  JUNE,
   listingOf,
   outsideClient,
 } from './support/outside-client';
 
-const JUNE = `${new Date().getFullYear() + 1}-06`;
-
 const server = useServer();
-const { call, signIn, moveClock, ledger, act, book } = outsideClient(server);
+const { call, signIn, moveClock, ledger, act, book, connect } =
+  outsideClient(server);
 let provider, ana, ben, store, item, photo;
 
-const basket = (start, end, extra) => ({
-  itemIds: [item.id],
-  start: `${JUNE}-${start}`,
-  end: `${JUNE}-${end}`,
-  ...extra,
-});
+const basket = (...days) => basketOf(item, ...days);
 const listing = (extra) => listingOf(store, photo, extra);
 
 test('signs in, opens a store and lists an item', async () => {
   await call(null, 'GET /health', 200);
   await moveClock(`${JUNE}-01T08:00:00Z`);
-  [provider, ana, ben] = [
-    await signIn('Pia'),
-    await signIn('Ana'),
-    await signIn('Ben'),
-  ];
+  [provider, ana, ben] = await Promise.all(['Pia', 'Ana', 'Ben'].map(signIn));
   expectFields('user', ana.user);
   expect([ana.isNew, await signIn('Ana')]).toMatchObject([
     true,
@@ -267,15 +258,7 @@ test('chats over the socket, and pages through the messages', async () => {
   const { id: conversationId } = await call(ana, 'POST /conversations', 200, {
     storeId: store.id,
   });
-  const [sender, receiver] = await Promise.all(
-    [ana, provider].map(async ({ token }) => {
-      const socket = new TestSocket(server.url);
-      await socket.opened;
-      socket.send('auth', { token });
-      await socket.next('ready');
-      return socket;
-    }),
-  );
+  const [sender, receiver] = [await connect(ana), await connect(provider)];
   const frames = Array.from({ length: 21 }, (_, index) => ({
     conversationId,
     clientId: `id-${index}`,
@@ -307,13 +290,8 @@ test('chats over the socket, and pages through the messages', async () => {
 });
 
 test('deletes an account with its store', async () => {
-  const { id } = await call(ana, 'POST /stores', 201, {
-    name: 'Ana lends',
-    bio: 'Hi',
-    lat: 48.1,
-    lng: 11.6,
-    address: 'Road 2',
-  });
+  const place = { lat: 48.1, lng: 11.6, address: 'Road 2' };
+  const { id } = await call(ana, 'POST /stores', 201, { name: 'A', ...place });
   await call(ana, 'DELETE /me', 204);
   await call(ben, `GET /stores/${id}`, 404);
   await call(ana, 'GET /sandbox/ledger', 401);

@@ -1,14 +1,12 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Allowance } from '../../src/auth/rate-limits/allowances';
 import { sql } from '../../src/common/database/sql';
 import { Access } from '../../src/common/http/route';
 import { Text } from '../../src/common/validation/fields';
 import { NotificationsService } from '../../src/notifications/notifications.service';
 import { SocketHub } from '../../src/notifications/socket-hub';
-import {
-  FRAMES_PER_WINDOW,
-  SOCKETS_PER_USER,
-} from '../../src/notifications/socket/frame-router';
+import { SOCKETS_PER_USER } from '../../src/notifications/socket/frame-router';
 import { SocketGateway } from '../../src/notifications/socket/socket.gateway';
 import { Limits } from '../../src/rules/limits';
 import { forbidden } from '../../src/rules/problem';
@@ -131,13 +129,18 @@ describe('a socket is closed when it', () => {
     expect(await socket.closed).toBe(1009);
   });
 
-  test('sends too many frames', async () => {
-    for (let sent = 0; sent < FRAMES_PER_WINDOW + 20; sent += 1)
+  test('sends too many frames, which a new socket does not forgive', async () => {
+    const { limit } = Allowance.FRAMES;
+    for (let sent = 0; sent < limit + 20; sent += 1)
       socket.send('echo', { clientId: 'a' });
     expect(await socket.closed).toBe(4429);
     expect(socket.frames.filter(({ event }) => event === 'ack')).toHaveLength(
-      FRAMES_PER_WINDOW,
+      limit,
     );
+
+    const next = await openSocket(server, parent);
+    next.send('echo', { clientId: 'a' });
+    expect(await next.closed).toBe(4429);
   });
 
   test("is the oldest of a user's too many", async () => {

@@ -9,6 +9,8 @@ export const Allowance = {
   GENERAL: { name: 'general', limit: 1200 },
   // Public photos load without a session, so a whole building may share this one.
   PHOTOS: { name: 'photos', limit: 6000 },
+  // On all of a user's sockets, with room for a long queue of messages written offline.
+  FRAMES: { name: 'frames', limit: 300 },
   SIGN_IN: { name: 'sign-in', limit: 60, exact: true, byAddress: true },
   UPLOADS: { name: 'uploads', limit: 100, exact: true },
   CARDS: { name: 'cards', limit: 30, exact: true },

@@ -17,7 +17,6 @@ export class Connection {
   #queue = Promise.resolve();
   #waiting = 0;
   #answeredPing = true;
-  #window = { endsAt: 0, frames: 0 };
 
   constructor(socket) {
     this.socket = socket;
@@ -61,14 +60,6 @@ export class Connection {
       this.#waiting -= 1;
       if (this.#waiting === 0) this.socket.resume();
     });
-  }
-
-  /** Counts a frame, and returns how many the current window of `windowMs` has seen. */
-  countFrame(windowMs) {
-    if (this.#window.endsAt <= Date.now()) {
-      this.#window = { endsAt: Date.now() + windowMs, frames: 0 };
-    }
-    return (this.#window.frames += 1);
   }
 
   /** Drops a peer that has vanished since the last call. */

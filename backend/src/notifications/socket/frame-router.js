@@ -1,5 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
+import { getStorageToken } from '@nestjs/throttler';
+import { Allowance, WINDOW_MS } from '../../auth/rate-limits/allowances';
 import { SessionsService } from '../../auth/sessions.service';
 import { parseInput } from '../../common/validation/parse-input';
 import { invalid, Problem, tooMany } from '../../rules/problem';
@@ -7,9 +9,6 @@ import { AuthFrameDto } from '../dto/auth-frame.dto';
 import { SocketHub } from '../socket-hub';
 import { CloseCode } from './connection';
 
-const WINDOW_SECONDS = 10;
-// Room for a long queue of messages written offline.
-export const FRAMES_PER_WINDOW = 200;
 export const SOCKETS_PER_USER = 20;
 
 function parseFrame(bytes) {
@@ -23,11 +22,12 @@ function parseFrame(bytes) {
 
 /** Signs a socket in with its first frame, and hands later ones to their handlers. */
 @Injectable()
-@Dependencies(SocketHub, SessionsService, ConfigService)
+@Dependencies(SocketHub, SessionsService, getStorageToken(), ConfigService)
 export class FrameRouter {
-  constructor(hub, sessions, config) {
+  constructor(hub, sessions, counts, config) {
     this.hub = hub;
     this.sessions = sessions;
+    this.counts = counts;
     this.limited = config.get('rateLimits');
   }
 
@@ -72,12 +72,13 @@ export class FrameRouter {
   async #dispatch(connection, { event, data }) {
     const { userId, expiresAt } = connection.session;
     if (expiresAt <= Date.now()) return connection.signOut();
-    if (
-      this.limited &&
-      connection.countFrame(WINDOW_SECONDS * 1000) > FRAMES_PER_WINDOW
-    ) {
+    const { name, limit } = Allowance.FRAMES;
+    const { isBlocked, timeToExpire } = this.limited
+      ? await this.counts.increment(`${name} ${userId}`, WINDOW_MS, limit)
+      : {};
+    if (isBlocked) {
       // Closing keeps the order: no later frame overtakes the refused one.
-      connection.sendError(tooMany(WINDOW_SECONDS));
+      connection.sendError(tooMany(timeToExpire));
       return connection.close(CloseCode.TOO_MANY);
     }
 

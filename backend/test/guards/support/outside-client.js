@@ -1,4 +1,5 @@
 // The published names, and a plain HTTP client that checks the status of every answer.
+import { TestSocket } from '../../support/socket';
 
 const FIELDS = {
   user: 'id displayName photoUrl city createdAt pushEnabled',
@@ -19,6 +20,15 @@ export function expectFields(kind, record) {
   );
   return record;
 }
+
+export const JUNE = `${new Date().getFullYear() + 1}-06`;
+
+export const basketOf = (item, start, end, extra) => ({
+  itemIds: [item.id],
+  start: `${JUNE}-${start}`,
+  end: `${JUNE}-${end}`,
+  ...extra,
+});
 
 export const listingOf = (store, photo, extra) => ({
   storeId: store.id,
@@ -86,5 +96,13 @@ export function outsideClient(server) {
     );
   }
 
-  return { call, signIn, moveClock, ledger, act, book };
+  async function connect({ token }) {
+    const socket = new TestSocket(server.url);
+    await socket.opened;
+    socket.send('auth', { token });
+    await socket.next('ready');
+    return socket;
+  }
+
+  return { call, signIn, moveClock, ledger, act, book, connect };
 }
