@@ -8,6 +8,9 @@ const CACHE_FORMAT = '1';
 // Android cannot read back a stored value over 2 MB, and a character can take three bytes.
 const MAX_SAVED_CHARACTERS = 650_000;
 
+// Saving blocks the screen, and every saved page is fetched again at the next start.
+const MAX_SAVED_PAGES = 2;
+
 export const meKey = ['me'];
 
 export const queryClient = new QueryClient({
@@ -23,6 +26,14 @@ export const queryClient = new QueryClient({
   },
 });
 
+const withFirstPages = (data) =>
+  data?.pageParams
+    ? {
+        pages: data.pages.slice(0, MAX_SAVED_PAGES),
+        pageParams: data.pageParams.slice(0, MAX_SAVED_PAGES),
+      }
+    : data;
+
 function serializeNewest(saved) {
   let room = MAX_SAVED_CHARACTERS;
   const queries = [...saved.clientState.queries]
@@ -31,6 +42,7 @@ function serializeNewest(saved) {
       ...query,
       state: {
         ...query.state,
+        data: withFirstPages(query.state.data),
         status: 'success',
         error: null,
         fetchFailureReason: null,

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTheme } from '../theme';
 import { preloadScreen } from './lazyScreen';
 import { linking } from './linking';
@@ -16,6 +16,8 @@ const Stack = createNativeStackNavigator();
 const documentTitle = { formatter: () => 'Baby Gear' };
 // Not the system's modal presentation, which would cover toasts and the confirmation sheet.
 const slidesUp = { animation: 'slide_from_bottom' };
+
+const FIRST_SCREEN_MS = 1000;
 
 // One by one, behind the first screen, so that every screen opens once the network has gone.
 async function preloadScreens() {
@@ -31,13 +33,17 @@ function useNavigationTheme() {
 }
 
 export function SignedInApp() {
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       theme={useNavigationTheme()}
       documentTitle={documentTitle}
-      onReady={preloadScreens}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -29,6 +29,7 @@ export function KeepBadge({ style }) {
 }
 
 export function GearTile({ item, caption, dimmed, width, onPress }) {
+  'use memo';
   const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={[styles.tile, { width }]}>

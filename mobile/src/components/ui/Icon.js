@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './svg';
 import { useTheme } from '../../theme';
 import { categories } from '../../utils/labels';
 import { gearGlyphs } from './gearGlyphs';

@@ -1,4 +1,4 @@
-import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Svg } from './svg';
 import { useTheme } from '../../theme';
 import { gearGlyphs } from './gearGlyphs';
 

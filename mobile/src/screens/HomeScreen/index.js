@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStoreSearch } from '../../api/search';
@@ -23,6 +23,7 @@ import { useRefreshOnReturn } from './useRefreshOnReturn';
 const CONTROLS_HEIGHT = 116;
 
 function Search({ place }) {
+  'use memo';
   const styles = useStyles();
   const safeTop = useSafeAreaInsets().top;
   // Offline, the banner above has taken the status bar's place.
@@ -37,10 +38,15 @@ function Search({ place }) {
     setPlace,
     setRange,
   } = useSearch();
-  const area = mapArea ?? { lat: place.lat, lng: place.lng, radiusKm };
+  const area = useMemo(
+    () => mapArea ?? { lat: place.lat, lng: place.lng, radiusKm },
+    [mapArea, place, radiusKm],
+  );
   const query = useStoreSearch({ area, range, filters }, { persist: !mapArea });
 
   useRefreshOnReturn(query);
+  // The map is slow to set up, so the first results are painted before it.
+  const hasMap = useDeferredValue(!query.isLoading, false);
 
   const [listed, setListed] = useState(false);
   const [sheet, setSheet] = useState(null);
@@ -90,16 +96,18 @@ function Search({ place }) {
       </View>
 
       <View aria-hidden={listed} inert={listed} style={styles.layer}>
-        <ResultsMap
-          place={place}
-          area={area}
-          pins={query.data?.firstPage.pins}
-          selectedId={selectedId}
-          insets={{
-            top: top + CONTROLS_HEIGHT,
-            bottom: bottom + RESULTS_HEIGHT,
-          }}
-        />
+        {hasMap && (
+          <ResultsMap
+            place={place}
+            area={area}
+            pins={query.data?.firstPage.pins}
+            selectedId={selectedId}
+            insets={{
+              top: top + CONTROLS_HEIGHT,
+              bottom: bottom + RESULTS_HEIGHT,
+            }}
+          />
+        )}
       </View>
       {listed && <StoreList {...results} />}
 

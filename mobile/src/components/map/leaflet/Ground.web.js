@@ -1,21 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import L from 'leaflet';
 import { useCallback } from 'react';
 import { useTheme } from '../../../theme';
 import { mapColors } from '../../../theme/mapColors';
 import { lngNear } from '../geometry';
 import { useLayer } from './useLeaflet.web';
+import { useOutlines } from './useOutlines.web';
 
 const PEOPLE_PER_KM2 = 6000;
 const GRID_PX = 64;
-
-// The outlines are large, so the map is usable before they arrive.
-const outlinesQuery = {
-  queryKey: ['outlines'],
-  queryFn: async () => (await import('./outlines')).outlinesIn,
-  staleTime: Infinity,
-  meta: { persist: false },
-};
 
 /** A soft patch, as large as the town's people would need. */
 function builtUpPatch({ lat, lng, population }, nearLng, color) {
@@ -42,17 +34,21 @@ function gridLines(color) {
 }
 
 /** Water is a sheet over the view with the land cut out of it. */
-function water(bounds, outlines, colors, renderer) {
+function water(
+  { box: { south, north, west, east }, outlines },
+  colors,
+  renderer,
+) {
   const sheet = [
-    bounds.getSouthWest(),
-    bounds.getNorthWest(),
-    bounds.getNorthEast(),
-    bounds.getSouthEast(),
+    [south, west],
+    [north, west],
+    [north, east],
+    [south, east],
   ];
   const land = outlines.map((points) =>
     L.PolyUtil.clipPolygon(
       points.map((point) => L.point(point)),
-      L.bounds(sheet.map(({ lat, lng }) => [lat, lng])),
+      L.bounds(sheet),
     ).map(({ x, y }) => [x, y]),
   );
   return L.polygon([sheet, ...land.filter((points) => points.length > 2)], {
@@ -67,7 +63,11 @@ function water(bounds, outlines, colors, renderer) {
 
 export function Ground({ map, view, towns }) {
   const colors = mapColors(useTheme());
-  const outlinesIn = useQuery(outlinesQuery).data;
+  const land = useOutlines(
+    L.latLng(view.lat, lngNear(view.lng, map.getCenter().lng)).toBounds(
+      view.radiusKm * 8000,
+    ),
+  );
 
   useLayer(
     map,
@@ -88,17 +88,10 @@ export function Ground({ map, view, towns }) {
   useLayer(
     map,
     useCallback(() => {
-      if (!outlinesIn) return L.layerGroup();
-      const bounds = L.latLng(
-        view.lat,
-        lngNear(view.lng, map.getCenter().lng),
-      ).toBounds(view.radiusKm * 8000);
+      if (!land) return L.layerGroup();
       const renderer = L.svg({ pane: 'water', padding: 1 });
-      return L.layerGroup([
-        renderer,
-        water(bounds, outlinesIn(bounds), colors, renderer),
-      ]);
-    }, [map, view, outlinesIn, colors]),
+      return L.layerGroup([renderer, water(land, colors, renderer)]);
+    }, [land, colors]),
   );
   return null;
 }

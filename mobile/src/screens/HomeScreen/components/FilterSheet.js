@@ -116,8 +116,8 @@ export function FilterSheet({ place, onClose }) {
         />
         <SwitchField
           name="keepable"
-          label="Can be kept"
-          hint="Try it first. The rent counts toward its price."
+          label="Try before you buy"
+          hint="Gear that you can keep. The rent counts toward its price."
         />
       </Form>
     </Sheet>

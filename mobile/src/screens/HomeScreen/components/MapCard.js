@@ -2,7 +2,7 @@ import { gearOf } from '../../../api/search';
 import { GearPrice, KeepBadge } from '../../../components/gear/GearTile';
 
 import { Photo, Rating, Stack, Tappable, Text } from '../../../components/ui';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useLargeText } from '../../../theme';
 import { formatDistance } from '../../../utils/text';
 import { useOpenResult } from '../useOpenResult';
 import { basketSummary } from './BasketOffer';
@@ -13,6 +13,8 @@ export const MAP_CARD_HEIGHT = 112;
 export function MapCard({ store, width }) {
   const styles = useStyles();
   const { openItem, fillBasket } = useOpenResult();
+  // Large text needs the photo's room.
+  const hasPhoto = !useLargeText();
   const [first] = gearOf(store);
   const basket = basketSummary(store);
   const shown = basket ? { ...first, ...basket, keepable: false } : first;
@@ -24,7 +26,7 @@ export function MapCard({ store, width }) {
       onPress={() => (basket ? fillBasket(store) : openItem(first))}
       style={[styles.card, { width }]}
     >
-      <Photo url={shown.photoUrl} thumb style={styles.photo} />
+      {hasPhoto && <Photo url={shown.photoUrl} thumb style={styles.photo} />}
       <Stack grow gap={0.5}>
         <Text variant="strong" numberOfLines={1}>
           {shown.title}
@@ -45,7 +47,7 @@ export function MapCard({ store, width }) {
         </Stack>
         <GearPrice item={shown} variant="header" />
       </Stack>
-      {shown.keepable && <KeepBadge style={styles.badge} />}
+      {hasPhoto && shown.keepable && <KeepBadge style={styles.badge} />}
     </Tappable>
   );
 }

@@ -14,7 +14,7 @@ import {
   Tappable,
   Text,
 } from '../../../components/ui';
-import { makeStyles, useTheme } from '../../../theme';
+import { makeStyles, useLargeText, useTheme } from '../../../theme';
 import { categories } from '../../../utils/labels';
 import { formatDistance } from '../../../utils/text';
 import { useOpenResult } from '../useOpenResult';
@@ -22,10 +22,14 @@ import { BasketOffer } from './BasketOffer';
 
 function OnlyMatch({ item, onPress }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   return (
-    <Tappable onPress={onPress} style={styles.only}>
+    <Tappable
+      onPress={onPress}
+      style={[styles.only, !isLarge && styles.beside]}
+    >
       <Photo url={item.photoUrl} thumb style={styles.photo} />
-      <Stack grow gap={1}>
+      <Stack grow={!isLarge} gap={1}>
         <Text variant="strong" numberOfLines={2}>
           {item.title}
         </Text>
@@ -42,6 +46,8 @@ function OnlyMatch({ item, onPress }) {
 export const StoreCard = memo(function StoreCard({ store }) {
   const styles = useStyles();
   const { space } = useTheme();
+  const isLarge = useLargeText();
+  const lines = isLarge ? 2 : 1;
   const { openItem, openStore } = useOpenResult();
   const gear = gearOf(store);
   const more = store.matchCount - gear.length;
@@ -58,9 +64,7 @@ export const StoreCard = memo(function StoreCard({ store }) {
       {gear.length === 1 ? (
         <OnlyMatch item={gear[0]} onPress={() => openItem(gear[0])} />
       ) : (
-        // The list recycles its cards, and a shelf must not keep another store's scroll position.
         <GearShelf
-          key={store.id}
           items={gear}
           inset={space(3)}
           captionOf={() => null}
@@ -70,12 +74,15 @@ export const StoreCard = memo(function StoreCard({ store }) {
       {store.basket && <BasketOffer store={store} style={styles.inset} />}
       <View style={styles.inset}>
         <Divider />
-        <Tappable onPress={() => openStore(store)} style={styles.store}>
-          <Stack grow gap={0}>
-            <Text variant="strong" numberOfLines={1}>
+        <Tappable
+          onPress={() => openStore(store)}
+          style={[styles.store, isLarge && styles.stacked]}
+        >
+          <Stack grow={!isLarge} gap={0}>
+            <Text variant="strong" numberOfLines={lines}>
               {store.name}
             </Text>
-            <Text variant="caption" color="quiet" numberOfLines={1}>
+            <Text variant="caption" color="quiet" numberOfLines={lines}>
               {facts}
             </Text>
           </Stack>
@@ -86,7 +93,7 @@ export const StoreCard = memo(function StoreCard({ store }) {
               <Rating average={store.ratingAvg} count={store.ratingCount} />
             )}
           </View>
-          <Icon name="chevron-forward" size={18} color="quiet" />
+          {!isLarge && <Icon name="chevron-forward" size={18} color="quiet" />}
         </Tappable>
       </View>
     </View>
@@ -104,18 +111,18 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.panel,
   },
   inset: { paddingHorizontal: space(3) },
-  only: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space(3),
-    marginHorizontal: space(3),
-  },
-
+  only: { gap: space(3), marginHorizontal: space(3) },
+  beside: { flexDirection: 'row', alignItems: 'center' },
   photo: { width: 140, aspectRatio: 4 / 3, borderRadius: radius.button },
   store: {
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space(2),
+  },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingVertical: space(3),
   },
 }));

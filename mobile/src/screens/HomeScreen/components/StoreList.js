@@ -23,8 +23,10 @@ const SORTS = [
 ];
 
 const renderStore = ({ item }) => <StoreCard store={item} />;
+const cardShape = ({ items }) => items.length;
 
 export function StoreList({ query, area, onChangePlace }) {
+  'use memo';
   const styles = useStyles();
   const { space, tabBar } = useTheme();
   const clearance = useBottomClearance();
@@ -63,6 +65,7 @@ export function StoreList({ query, area, onChangePlace }) {
         ref={list}
         query={shown}
         renderItem={renderStore}
+        getItemType={cardShape}
         header={!hints && header}
         skeleton={<SkeletonList count={3} height={230} />}
         empty={

@@ -1,3 +1,4 @@
+// Runs in a worker: reading the world's outlines would freeze the page for a second.
 import { feature, transform } from 'topojson-client';
 import world from 'world-atlas/countries-10m.json';
 import { lngNear } from '../geometry';
@@ -53,17 +54,34 @@ function pointsOf({ arcs }, nearLng) {
   return points.map((point) => [point[0], point[1] + shift]);
 }
 
-/** The coasts and borders (Natural Earth, public domain) that may reach into Leaflet bounds. */
-export function outlinesIn(bounds) {
-  const { lng } = bounds.getCenter();
-  return rings
-    .filter(({ south, north, west, east }) =>
-      [-360, 0, 360].some((turn) =>
-        bounds.intersects([
-          [south, west + turn],
-          [north, east + turn],
-        ]),
-      ),
-    )
-    .map((ring) => pointsOf(ring, lng));
+const reaches = (ring, box) =>
+  ring.south <= box.north &&
+  ring.north >= box.south &&
+  [-360, 0, 360].some(
+    (turn) => ring.west + turn <= box.east && ring.east + turn >= box.west,
+  );
+
+/** Of each run of points on one side of the box, only its two ends can matter within it. */
+function thinnedOutside(points, { south, north, west, east }) {
+  const sides = points.map(
+    ([lat, lng]) =>
+      3 * ((lat > north) - (lat < south)) + ((lng > east) - (lng < west)),
+  );
+  return points.filter(
+    (_, index) =>
+      sides[index] === 0 ||
+      sides[index] !== sides[index - 1] ||
+      sides[index] !== sides[index + 1],
+  );
 }
+
+/** The coasts and borders (Natural Earth, public domain) that may reach into a box. */
+const outlinesIn = (box) =>
+  rings
+    .filter((ring) => reaches(ring, box))
+    .map((ring) =>
+      thinnedOutside(pointsOf(ring, (box.west + box.east) / 2), box),
+    );
+
+globalThis.onmessage = ({ data: box, ports: [port] }) =>
+  port.postMessage(outlinesIn(box));
