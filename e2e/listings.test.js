@@ -204,7 +204,10 @@ test('a car seat is listed with its statements, sale terms, brand and blocked da
   await app.tap(year);
   await app.tap('This seat has never been in a crash');
   await app.checkAccess();
+  await app.page.route('**/block', (route) => route.abort(), { times: 1 });
   await app.tap('Save item');
+  await app.see('The item is saved, but its blocked dates are not.');
+  await Promise.all([app.page.waitForResponse('**/block'), app.tap('Retry')]);
   await app.control('More for Infant seat').waitFor();
 
   const [item] = await itemsOf(provider);

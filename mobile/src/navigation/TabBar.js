@@ -42,7 +42,7 @@ function Tab({ tab: { label, icon, useBadge = noBadge }, isActive, onPress }) {
       <Text
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         style={styles.label}
       >
         {label}

@@ -62,6 +62,7 @@ const useStyles = makeStyles(({ colors, radius, space, touch }) => ({
     minHeight: touch,
     minWidth: touch,
     maxWidth: '100%',
+    paddingVertical: 2,
     justifyContent: 'center',
   },
   chip: {

@@ -15,9 +15,17 @@ export function Skeleton({ height = 16, width = '100%', radius, style }) {
   );
 }
 
-export function SkeletonList({ count = 4, height = 96, style }) {
+/** `padded` is for a screen that leaves the gutter to its content. */
+export function SkeletonList({ count = 4, height = 96, padded, style }) {
+  const { gutter, space } = useTheme();
+  const padding = { paddingHorizontal: gutter, paddingTop: space(2) };
   return (
-    <Stack accessible role="progressbar" aria-label="Loading" style={style}>
+    <Stack
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[padded && padding, style]}
+    >
       {Array.from({ length: count }, (_, index) => (
         <Skeleton key={index} height={height} />
       ))}

@@ -39,7 +39,10 @@ export default function ConversationScreen({
       scroll={false}
       padded={false}
     >
-      <QueryBoundary query={query} skeleton={<SkeletonList height={56} />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<SkeletonList padded height={56} />}
+      >
         {({ id, orderId, closed }) => (
           <>
             {Boolean(orderId) && <OrderBanner orderId={orderId} />}

@@ -71,7 +71,7 @@ export default function RateOrderScreen({ route }) {
   const query = useOrder(route.params.orderId);
   return (
     <Screen title="Rate your rental" scroll={false} padded={false}>
-      <QueryBoundary query={query} skeleton={<SkeletonList count={3} />}>
+      <QueryBoundary query={query} skeleton={<SkeletonList padded count={3} />}>
         {(order) =>
           order.actions.includes(OrderAction.RATE) ? (
             <RatingForm order={order} />

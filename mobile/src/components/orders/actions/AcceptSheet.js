@@ -37,8 +37,14 @@ export function AcceptSheet({ order, send, onClose }) {
     try {
       await send();
     } catch (error) {
-      // When only the bank is silent, the server finishes the acceptance by itself.
-      if (error.unanswered && error.code !== 'gateway_unavailable') throw error;
+      if (error.code === 'gateway_unavailable') {
+        onClose();
+        toast.info(
+          'The bank is slow to answer. There is no need to accept again.',
+        );
+        return;
+      }
+      if (error.unanswered) throw error;
       onClose();
       toast.error(error);
       if (error.problem.order?.rejection)

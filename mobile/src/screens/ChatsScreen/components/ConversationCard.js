@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Avatar, Badge, Panel, Stack, Text } from '../../../components/ui';
 import { useNow } from '../../../state/serverClock';
 import { useUserId } from '../../../state/session';
@@ -21,7 +22,6 @@ export function ConversationCard({ conversation }) {
 
   return (
     <Panel
-      label={[title, preview, when, unread].filter(Boolean).join(', ')}
       onPress={() =>
         navigation.navigate('Conversation', { conversationId: id })
       }
@@ -40,7 +40,11 @@ export function ConversationCard({ conversation }) {
           <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.3}>
             {when}
           </Text>
-          <Badge count={unreadCount} />
+          {unread && (
+            <View role="img" aria-label={unread}>
+              <Badge count={unreadCount} />
+            </View>
+          )}
         </Stack>
       </Stack>
     </Panel>

@@ -47,7 +47,10 @@ export function MessageList({ conversationId }) {
   if (messages.length === 0) {
     return (
       <View style={styles.fill}>
-        <QueryBoundary query={history} skeleton={<SkeletonList height={56} />}>
+        <QueryBoundary
+          query={history}
+          skeleton={<SkeletonList padded height={56} />}
+        >
           {() => (
             <EmptyState
               illustration="talk"
