@@ -102,5 +102,9 @@ export function toOptions(table) {
 
 export function formatAgeRange(youngest, oldest) {
   if (!oldest || oldest === youngest) return ageBands[youngest].label;
-  return `${ageBands[youngest].from} – ${ageBands[oldest].to}`;
+  const [from, fromUnit] = ageBands[youngest].from.split(' ');
+  const { to } = ageBands[oldest];
+  return from === '0' || to.endsWith(fromUnit)
+    ? `${from}–${to}`
+    : `${from} ${fromUnit} – ${to}`;
 }

@@ -4,10 +4,16 @@ import { formatMoney } from '../../utils/money';
 import { plural } from '../../utils/text';
 import { Stack, Text } from '../ui';
 
+// The bar never scrolls away, and the page above it has the same figures at full size.
+const BAR_TEXT_SCALE = 1.3;
+
 function describe({ quote, range, isRefused }, idle) {
-  if (!range?.end)
-    return { ...idle, caption: range ? 'Now tap the last day' : idle.caption };
-  if (isRefused) return { ...idle, caption: 'Not free for these days' };
+  if (!range) return idle;
+  if (isRefused)
+    return {
+      ...idle,
+      caption: range.end ? 'Not free for these days' : 'Now tap the last day',
+    };
   if (!quote.data)
     return {
       ...idle,
@@ -18,7 +24,7 @@ function describe({ quote, range, isRefused }, idle) {
   const { totalCents, currency, start, end, days } = quote.data;
   return {
     figure: formatMoney(totalCents, currency),
-    unit: 'total',
+    unit: range.end ? 'total' : 'so far',
     caption: `${formatRange(start, end)} · ${plural(days, 'day')}`,
   };
 }
@@ -30,17 +36,22 @@ export function PriceBar({ rental, idle, children }) {
   return (
     <Stack row wrap style={styles.bar}>
       <Stack gap={0} aria-live="polite" style={styles.price}>
-        <Text variant="section" plain>
+        <Text variant="section" plain maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {figure}
           {Boolean(unit) && (
             <Text
               variant="caption"
               color="quiet"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               style={styles.unit}
             >{` ${unit}`}</Text>
           )}
         </Text>
-        <Text variant="caption" color="quiet">
+        <Text
+          variant="caption"
+          color="quiet"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {caption}
         </Text>
       </Stack>

@@ -27,7 +27,7 @@ function OpenDatesSheet({
   }
 
   const footer = (
-    <Stack row>
+    <Stack row wrap>
       {clearable && (
         <Button
           grow

@@ -7,6 +7,7 @@ import { Tappable, Text } from '../ui';
 export const DayPressContext = createContext(null);
 
 export function DayCell({ marking }) {
+  'use memo';
   const styles = useStyles();
   const { tones } = useTheme();
   const press = useContext(DayPressContext);

@@ -45,6 +45,7 @@ export function MonthGrid({
   markOf,
   onDayPress,
 }) {
+  'use memo';
   const styles = useStyles();
   const latestPress = useRef(onDayPress);
   useLayoutEffect(() => {

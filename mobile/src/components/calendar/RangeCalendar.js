@@ -1,5 +1,5 @@
 import { useContext, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { haptics } from '../../services/haptics';
 import { makeStyles, useTheme } from '../../theme';
 import { countDays, formatDay, formatRange, shiftDay } from '../../utils/days';
@@ -25,7 +25,11 @@ const SHORTCUTS = [
   { label: '1 month', days: 30 },
 ];
 
-function prompt(value, { minDays }) {
+// Below this width, seven days of 44 px need the screen's gutters too.
+const NARROW = 360;
+
+function prompt(value, { minDays, startFixed }, unchanged) {
+  if (unchanged && startFixed) return 'Tap the new last day';
   if (!value)
     return minDays > 1
       ? `Tap the first day · ${minDays} days or more`
@@ -49,6 +53,7 @@ export function RangeCalendar({
 }) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW;
   const firstMonth = monthOf(
     calendar.ownStart && calendar.ownStart < calendar.today
       ? calendar.ownStart
@@ -152,7 +157,7 @@ export function RangeCalendar({
         },
       ]),
     ).values(),
-  ];
+  ].filter(Boolean);
 
   return (
     <Stack ref={top} collapsable={false} gap={2}>
@@ -173,8 +178,8 @@ export function RangeCalendar({
           )}
         </Stack>
       )}
-      <Panel flush>
-        <View style={styles.month}>
+      <Panel flush style={isNarrow && styles.wide}>
+        <View style={!isNarrow && styles.month}>
           <MonthGrid
             month={month}
             firstMonth={firstMonth}
@@ -183,16 +188,18 @@ export function RangeCalendar({
             markOf={(day) => markDay(day, { calendar, value, highlights })}
             onDayPress={pressDay}
           />
-          <Legend entries={legend.filter(Boolean)} style={styles.legend} />
+          {legend.length > 1 && (
+            <Legend entries={legend} style={styles.legend} />
+          )}
         </View>
         <Stack row style={styles.status}>
           <Text
             variant="label"
-            color={value?.end ? 'text' : 'accent'}
+            color={value?.end && !unchanged ? 'text' : 'accent'}
             aria-live="polite"
             style={styles.prompt}
           >
-            {prompt(value, calendar)}
+            {prompt(value, calendar, unchanged)}
           </Text>
           {value && !calendar.startFixed && (
             <Button
@@ -210,7 +217,8 @@ export function RangeCalendar({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ gutter, space }) => ({
+  wide: { marginHorizontal: space(1) - gutter },
   month: { padding: space(1) },
   legend: { padding: space(3), paddingTop: space(2) },
   status: { minHeight: 48, paddingLeft: space(4), paddingRight: space(2) },

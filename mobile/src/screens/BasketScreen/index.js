@@ -26,7 +26,7 @@ function FilledBasket({
   const rental = useRental(itemIds, start ? { start, end } : null, {
     enabled: forRent,
   });
-  const chosen = forRent && end && !rental.isRefused ? { start, end } : null;
+  const { chosen } = rental;
 
   const footer = (
     <PriceBar
@@ -75,7 +75,7 @@ function FilledBasket({
       <OtherGear
         storeId={storeId}
         exceptIds={itemIds}
-        dates={chosen}
+        dates={end && chosen}
         onAdd={(itemId) => addToBasket({ storeId, itemIds: [itemId] })}
       />
     </Screen>

@@ -19,11 +19,24 @@ import { RentalSummary } from './components/RentalSummary';
 import { Terms } from './components/Terms';
 import { useCheckout } from './useCheckout';
 
+const BOOKING_STEPS = ['Item', 'Basket', 'Checkout'];
+
 function describeChange(before, after) {
   const total = (quote) => formatMoney(quote.totalCents, quote.currency);
   return before.totalCents === after.totalCents
     ? 'The provider has just changed the terms. The total is the same; please look over the rest.'
     : `The total was ${total(before)} and is now ${total(after)}.`;
+}
+
+/** Going back from the order skips the steps that made it: the basket is empty by now. */
+function showOrder(navigation, { id }) {
+  const earlier = navigation
+    .getState()
+    .routes.filter(({ name }) => !BOOKING_STEPS.includes(name));
+  navigation.reset({
+    index: earlier.length,
+    routes: [...earlier, { name: 'Order', params: { orderId: id } }],
+  });
 }
 
 export default function CheckoutScreen({ route, navigation }) {
@@ -40,7 +53,7 @@ export default function CheckoutScreen({ route, navigation }) {
       const order = await checkout.place(card);
       setPaying(false);
       toast.success(`Request sent to ${order.store.name}.`);
-      navigation.replace('Order', { orderId: order.id });
+      showOrder(navigation, order);
     } catch (error) {
       // Another card is chosen in the sheet; everything else is put right behind it.
       if (error.code !== 'card_declined') setPaying(false);
@@ -73,6 +86,13 @@ export default function CheckoutScreen({ route, navigation }) {
         <Notice tone="waiting" title="Your request may have gone through">
           Its answer did not arrive. Finish it to find out: you cannot be booked
           or charged twice.
+        </Notice>
+      )}
+      {checkout.paymentUnanswered && (
+        <Notice tone="waiting" title="Your request was not sent">
+          The total may already be set aside on your card. Send the same request
+          again and that amount is used. If you change anything or stop here, it
+          is released after an hour and never charged.
         </Notice>
       )}
       {refusal && !unanswered && (

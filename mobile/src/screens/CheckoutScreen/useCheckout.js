@@ -57,6 +57,7 @@ export function useCheckout({ itemIds, start, end, trial = false, trialId }) {
     priced === deliveryQuote,
   );
   const placing = usePlaceOrder();
+  const unanswered = Boolean(useUnansweredOrder(itemIds)) && !placing.isPending;
 
   async function place(card) {
     const { address, pickupWindow, note, trying } = form.getValues();
@@ -92,7 +93,8 @@ export function useCheckout({ itemIds, start, end, trial = false, trialId }) {
     delivered,
     pinError,
     placing: placing.isPending,
-    unanswered: Boolean(useUnansweredOrder(itemIds)) && !placing.isPending,
+    unanswered,
+    paymentUnanswered: Boolean(placing.error?.unanswered) && !unanswered,
     place,
   };
 }

@@ -34,7 +34,7 @@ function waysToTurnDown({ placesLeft }, { newPriceCents, currency }) {
       decision: TrialDecision.NOT_FOR_US,
       icon: 'close',
       title: 'Not for us',
-      subtitle: 'Good to know before buying',
+      subtitle: 'Return it and buy nothing',
     },
   ].filter(Boolean);
 }

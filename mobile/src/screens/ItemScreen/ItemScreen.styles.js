@@ -38,9 +38,7 @@ export const useStyles = makeStyles(({ colors, gutter, radius, space }) => ({
   body: { paddingHorizontal: gutter, gap: space(4) },
   // Above its section, so that the floating buttons do not cover what is scrolled to.
   anchor: { position: 'absolute', top: -space(20) },
-  rates: { flexDirection: 'row', gap: space(2) },
   rate: {
-    flex: 1,
     paddingVertical: space(3),
     paddingHorizontal: space(1),
     gap: 0,

@@ -2,7 +2,11 @@ import { CostOption } from '../../generated/enums';
 
 /** Each line has its own dashes too, for people who cannot tell the colours apart. */
 export const COST_OPTIONS = {
-  [CostOption.RENT]: { label: 'Rent on', doing: 'Renting on', color: 'accent' },
+  [CostOption.RENT]: {
+    label: 'Go on renting',
+    doing: 'Renting',
+    color: 'accent',
+  },
   [CostOption.KEEP]: {
     label: 'Keep this one',
     doing: 'Keeping it',

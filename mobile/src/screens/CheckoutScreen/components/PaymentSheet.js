@@ -1,11 +1,13 @@
 import { useChosenCard } from '../../../api/cards';
 import { CardPicker } from '../../../components/payments/CardPicker';
-import { Button, Sheet, Text, ValueLine } from '../../../components/ui';
+import { Button, Notice, Sheet, Text, ValueLine } from '../../../components/ui';
 import { Limits } from '../../../generated/limits';
 import { formatMoney } from '../../../utils/money';
+import { useIsCancellable } from './Terms';
 
 export function PaymentSheet({ visible, quote, onPay, onClose }) {
   const card = useChosenCard();
+  const isCancellable = useIsCancellable(quote);
   const money = (cents) => formatMoney(cents, quote.currency);
   const footer = (
     <Button
@@ -31,6 +33,11 @@ export function PaymentSheet({ visible, quote, onPay, onClose }) {
           hint={`Held from acceptance until ${Limits.claimHours} hours after the return`}
           value={money(quote.depositCents)}
         />
+      )}
+      {!isCancellable && (
+        <Notice tone="waiting">
+          {`It starts within ${Limits.cancelHours} hours, so you cannot cancel once you have sent it.`}
+        </Notice>
       )}
       <CardPicker />
       <Text variant="caption" color="quiet">

@@ -1,4 +1,5 @@
 import { Button, Panel, Photo, Row } from '../../../components/ui';
+import { useLargeText } from '../../../theme';
 import { formatDay, todayIn } from '../../../utils/days';
 import { formatMoney } from '../../../utils/money';
 import { plural } from '../../../utils/text';
@@ -8,6 +9,16 @@ export function RentalSummary({ quote, onChangeDates }) {
   const styles = useStyles();
   const year = quote.end.slice(0, 4);
   const otherYear = todayIn(quote.timeZone).startsWith(year) ? '' : ` ${year}`;
+  const isLarge = useLargeText();
+  const change = onChangeDates && (
+    <Button
+      variant="quiet"
+      compact
+      label="Change"
+      aria-label="Change dates"
+      onPress={onChangeDates}
+    />
+  );
   return (
     <Panel flush>
       {quote.items.map((item) => (
@@ -21,18 +32,9 @@ export function RentalSummary({ quote, onChangeDates }) {
       <Row
         title={`${formatDay(quote.start)} – ${formatDay(quote.end)}${otherYear}`}
         subtitle={`${plural(quote.days, 'day')}, from ${quote.handoverTime} store time`}
-        trailing={
-          onChangeDates && (
-            <Button
-              variant="quiet"
-              compact
-              label="Change"
-              aria-label="Change dates"
-              onPress={onChangeDates}
-            />
-          )
-        }
+        trailing={!isLarge && change}
       />
+      {isLarge && change}
     </Panel>
   );
 }

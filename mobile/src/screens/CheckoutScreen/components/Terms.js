@@ -3,10 +3,26 @@ import { Limits } from '../../../generated/limits';
 import { useNow } from '../../../state/serverClock';
 import { formatInstant } from '../../../utils/instants';
 
-function Cancellation({ quote: { cancellable, cancelBy, timeZone } }) {
+export function useIsCancellable({ cancellable, cancelBy }) {
   const now = useNow();
+  return cancellable && now <= new Date(cancelBy);
+}
+
+/** Each distinct text once, with the titles of the items that it applies to. */
+function conditionsOf(items) {
+  const texts = new Set(items.map((item) => item.conditions).filter(Boolean));
+  return [...texts].map((text) => ({
+    text,
+    titles: items
+      .filter((item) => item.conditions === text)
+      .map((item) => item.title),
+  }));
+}
+
+function Cancellation({ quote }) {
+  const { cancelBy, timeZone } = quote;
   const deadline = `${formatInstant(cancelBy, timeZone)} store time`;
-  if (cancellable && now <= new Date(cancelBy)) {
+  if (useIsCancellable(quote)) {
     return (
       <Notice tone="good" title={`Cancel free until ${deadline}`}>
         {`That is ${Limits.cancelHours} hours before the start. Until then you get everything back.`}
@@ -21,18 +37,18 @@ function Cancellation({ quote: { cancellable, cancelBy, timeZone } }) {
 }
 
 export function Terms({ quote }) {
-  const withConditions = quote.items.filter((item) => item.conditions);
+  const conditions = conditionsOf(quote.items);
   return (
     <>
       <Cancellation quote={quote} />
-      {withConditions.length > 0 && (
+      {conditions.length > 0 && (
         <Panel title="The provider’s conditions">
-          {withConditions.map((item) => (
-            <Stack key={item.itemId} gap={0}>
-              {quote.items.length > 1 && (
-                <Text variant="label">{item.title}</Text>
+          {conditions.map(({ text, titles }) => (
+            <Stack key={text} gap={0}>
+              {titles.length < quote.items.length && (
+                <Text variant="label">{titles.join(', ')}</Text>
               )}
-              <Text color="quiet">{item.conditions}</Text>
+              <Text color="quiet">{text}</Text>
             </Stack>
           ))}
         </Panel>

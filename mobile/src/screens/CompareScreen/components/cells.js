@@ -5,12 +5,15 @@ import { Limits } from '../../../generated/limits';
 import { useTheme } from '../../../theme';
 import { useStyles } from '../CompareScreen.styles';
 
+// The columns stay side by side, so their figures cannot grow as far as other text.
+const CELL_TEXT_SCALE = 1.3;
+
 /** The label has a line of its own, so that three columns fit the narrowest phone. */
 export function Line({ label, mustHave, children }) {
   const styles = useStyles();
   return (
     <Stack gap={2}>
-      <Stack row gap={2}>
+      <Stack row wrap gap={2}>
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
@@ -48,6 +51,7 @@ export function ValueCell({ title, value, note, missing, color, large }) {
         <Text
           variant={large ? 'section' : 'label'}
           plain
+          maxFontSizeMultiplier={CELL_TEXT_SCALE}
           color={color}
           align="center"
         >
@@ -55,7 +59,12 @@ export function ValueCell({ title, value, note, missing, color, large }) {
         </Text>
       )}
       {Boolean(!value || note) && (
-        <Text variant="caption" color="quiet" align="center">
+        <Text
+          variant="caption"
+          color="quiet"
+          align="center"
+          maxFontSizeMultiplier={CELL_TEXT_SCALE}
+        >
           {value ? note : missing}
         </Text>
       )}
@@ -79,6 +88,7 @@ export function ScoreCell({ title, cell: { score, best, failed } }) {
     >
       <Text
         variant="label"
+        maxFontSizeMultiplier={CELL_TEXT_SCALE}
         color={failed || best ? color : 'text'}
         align="center"
       >

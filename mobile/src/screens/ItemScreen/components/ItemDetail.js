@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { OtherGear } from '../../../components/booking/OtherGear';
 import { PriceBar } from '../../../components/booking/PriceBar';
@@ -20,6 +26,7 @@ import { Facts } from './Facts';
 import { Gallery } from './Gallery';
 import { StorePanel } from './StorePanel';
 import { Summary } from './Summary';
+import { TrialTeaser } from './TrialTeaser';
 
 function whyNotBookable({ status, store }) {
   if (status === ItemStatus.SOLD)
@@ -52,16 +59,21 @@ function Anchor({ ref, children }) {
 }
 
 export function ItemDetail({ item, dates, trialId }) {
+  'use memo';
   const styles = useStyles();
   const navigation = useNavigation();
   const datesAnchor = useRef(null);
+  const trialAnchor = useRef(null);
   const [range, setRange] = useState(dates);
   const [pastPhoto, setPastPhoto] = useState(false);
   const obstacle = whyNotBookable(item);
   const rental = useRental([item.id], range, { enabled: !obstacle });
   const inBasket = useBasket((basket) => basket.itemIds.includes(item.id));
   const { store } = item;
-  const chosen = range?.end && !rental.isRefused ? range : null;
+  const { chosen } = rental;
+  // What lies below the calendar follows once the tap has been painted.
+  const laterDates = useDeferredValue(range?.end ? chosen : null);
+  const laterQuote = useDeferredValue(rental.current);
 
   const book = () =>
     navigation.navigate('Checkout', {
@@ -70,14 +82,8 @@ export function ItemDetail({ item, dates, trialId }) {
       ...(trialId && { trial: true, trialId }),
     });
 
-  async function fillBasket(...otherIds) {
-    if (
-      await addToBasket({
-        storeId: store.id,
-        itemIds: [item.id, ...otherIds],
-        ...chosen,
-      })
-    )
+  async function fillBasket(itemIds, days) {
+    if (await addToBasket({ storeId: store.id, itemIds, ...days }))
       navigation.navigate('Basket');
   }
 
@@ -104,7 +110,13 @@ export function ItemDetail({ item, dates, trialId }) {
         <View style={styles.body}>
           <Summary item={item} />
           {obstacle && <Notice {...obstacle} />}
-          <StorePanel store={store} dates={chosen} />
+          {!obstacle && item.trialOffer && (
+            <TrialTeaser
+              item={item}
+              onPress={() => trialAnchor.current.show()}
+            />
+          )}
+          <StorePanel store={store} dates={laterDates} />
           {!obstacle && (
             <>
               <Anchor ref={datesAnchor}>
@@ -116,9 +128,11 @@ export function ItemDetail({ item, dates, trialId }) {
                 variant="secondary"
                 icon="basket-outline"
                 label={inBasket ? 'Open the basket' : 'Add to basket'}
-                onPress={() => fillBasket()}
+                onPress={() => fillBasket([item.id], chosen)}
               />
-              <TryPanel item={item} quote={rental.current} trialId={trialId} />
+              <Anchor ref={trialAnchor}>
+                <TryPanel item={item} quote={laterQuote} trialId={trialId} />
+              </Anchor>
             </>
           )}
           <Verdicts item={item} />
@@ -127,13 +141,13 @@ export function ItemDetail({ item, dates, trialId }) {
             <OtherGear
               storeId={store.id}
               exceptIds={[item.id]}
-              dates={chosen}
-              onAdd={fillBasket}
+              dates={laterDates}
+              onAdd={(otherId) => fillBasket([item.id, otherId], laterDates)}
             />
           )}
         </View>
       </ScreenScroll>
-      <Controls item={item} dates={chosen} solid={pastPhoto} />
+      <Controls item={item} dates={laterDates} solid={pastPhoto} />
       <BottomBar>
         {obstacle ? (
           <Stack row>

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Chip, Panel, Stack, Text } from '../../../components/ui';
+import { useLargeText } from '../../../theme';
 import {
   categories,
   conditionGrades,
@@ -11,6 +11,7 @@ import { useStyles } from '../ItemScreen.styles';
 
 function Rates({ item }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const rates = [
     { cents: item.pricePerDayCents, days: 1, per: 'a day' },
     { cents: item.pricePerWeekCents, days: 7, per: 'a week' },
@@ -19,13 +20,17 @@ function Rates({ item }) {
   if (rates.length === 1) return null;
 
   return (
-    <View style={styles.rates}>
+    <Stack row={!isLarge} gap={2} align="stretch">
       {rates.map(({ cents, days, per }) => {
         const percentSaved = Math.floor(
           100 - (100 * cents) / (item.pricePerDayCents * days),
         );
         return (
-          <Panel key={per} accessible style={styles.rate}>
+          <Panel
+            key={per}
+            accessible
+            style={[styles.rate, !isLarge && styles.fill]}
+          >
             <Text variant="header" plain color="accent" align="center">
               {formatMoneyShort(cents, item.currency)}
             </Text>
@@ -42,7 +47,7 @@ function Rates({ item }) {
           </Panel>
         );
       })}
-    </View>
+    </Stack>
   );
 }
 

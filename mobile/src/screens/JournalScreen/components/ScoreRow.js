@@ -3,12 +3,14 @@ import { SCORE_WORDS } from '../../../components/trials/wording';
 import { Stack, StatusChip, Tappable, Text } from '../../../components/ui';
 import { Limits } from '../../../generated/limits';
 import { haptics } from '../../../services/haptics';
+import { useLargeText } from '../../../theme';
 import { useStyles } from '../JournalScreen.styles';
 import { Refused } from './SyncStatus';
 
 /** One tap scores, and a second tap on the same score takes it back. */
 export function ScoreRow({ criterion: { label, mustHave }, entry, onChange }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const value = entry?.score;
   const fails = mustHave && Boolean(value) && value < Limits.passingScore;
 
@@ -19,8 +21,8 @@ export function ScoreRow({ criterion: { label, mustHave }, entry, onChange }) {
 
   return (
     <Stack gap={2} style={styles.scoreRow}>
-      <Stack row gap={2}>
-        <Text variant="strong" style={styles.fill}>
+      <Stack row={!isLarge} gap={2}>
+        <Text variant="strong" style={!isLarge && styles.fill}>
           {label}
         </Text>
         {mustHave && (

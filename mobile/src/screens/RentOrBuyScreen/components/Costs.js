@@ -66,7 +66,7 @@ export function Costs({ costs }) {
           'These are the costs still to come: what you have paid is left out, and so is what you might get by selling it later.',
           keep?.refundCents > 0 &&
             `Keeping it today charges ${money(keep.chargeCents)} and refunds ${money(keep.refundCents)} of unused rent.`,
-          'Renting on needs the provider’s approval.',
+          'Renting longer needs the provider’s approval.',
         ]
           .filter(Boolean)
           .join(' ')}

@@ -6,6 +6,7 @@ import { DatesSheet } from '../../../components/calendar/DatesSheet';
 import { GearTile } from '../../../components/gear/GearTile';
 import { QueryBoundary } from '../../../components/layout';
 import { Button, Chip, Skeleton, Stack, Text } from '../../../components/ui';
+import { useLargeText } from '../../../theme';
 import { formatRange } from '../../../utils/days';
 import { formatAgeRange } from '../../../utils/labels';
 import { useStyles } from '../StoreScreen.styles';
@@ -20,7 +21,7 @@ const toTile = (item) => ({
 export function GearGrid({ query, range, onChangeRange }) {
   const styles = useStyles();
   const navigation = useNavigation();
-
+  const isLarge = useLargeText();
   const [choosing, setChoosing] = useState(false);
 
   function tileOf(item) {
@@ -29,7 +30,7 @@ export function GearGrid({ query, range, onChangeRange }) {
       <GearTile
         key={item.id}
         item={toTile(item)}
-        width="48%"
+        width={isLarge ? '100%' : '48%'}
         dimmed={isTaken}
         caption={
           isTaken
@@ -45,7 +46,7 @@ export function GearGrid({ query, range, onChangeRange }) {
 
   return (
     <Stack>
-      <Stack row justify="space-between" style={styles.gearHeading}>
+      <Stack row wrap justify="space-between" style={styles.gearHeading}>
         <Text variant="section">Gear</Text>
         <Chip
           icon="calendar-outline"

@@ -1,13 +1,14 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Avatar, Panel, Rating, Stack, Text } from '../../../components/ui';
+import { useLargeText } from '../../../theme';
 import { formatDuration, formatMonth } from '../../../utils/instants';
 import { plural } from '../../../utils/text';
 import { useStyles } from '../StoreScreen.styles';
 
 /** Answer figures appear only once the store has had enough requests for them to mean something. */
 function figuresOf({ answers, handoverTime, noticeDays }) {
-  const handover = { value: handoverTime, label: 'Handover' };
+  const handover = { value: handoverTime, label: 'Earliest pickup' };
   if (!answers) {
     return [
       handover,
@@ -21,7 +22,7 @@ function figuresOf({ answers, handoverTime, noticeDays }) {
     { value: `${answers.ratePercent}%`, label: 'Answer rate' },
     answers.typicalMinutes !== null && {
       value: formatDuration(answers.typicalMinutes),
-      label: 'Answers in',
+      label: 'Answer time',
     },
     handover,
   ].filter(Boolean);
@@ -29,12 +30,13 @@ function figuresOf({ answers, handoverTime, noticeDays }) {
 
 export function StoreHeader({ store }) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const { name, owner, city, bio, createdAt, ratingAvg, ratingCount } = store;
   return (
     <>
-      <Stack row gap={4}>
-        <Avatar url={owner.photoUrl} name={owner.displayName} size={72} />
-        <Stack grow gap={1}>
+      <Stack row={!isLarge} gap={4}>
+        <Avatar url={owner.photoUrl} name={name} size={72} />
+        <Stack grow={!isLarge} gap={1}>
           <Text variant="detail">{name}</Text>
           <Stack row wrap gap={1.5}>
             <Rating average={ratingAvg} count={ratingCount} />
@@ -49,11 +51,11 @@ export function StoreHeader({ store }) {
         </Text>
       </Stack>
       <Panel style={styles.figures}>
-        <Stack row gap={1} align="stretch">
+        <Stack row={!isLarge} gap={isLarge ? 3 : 1} align="stretch">
           {figuresOf(store).map(({ value, label }, index) => (
             <Fragment key={label}>
-              {index > 0 && <View style={styles.figureDivider} />}
-              <Stack grow gap={0} accessible>
+              {index > 0 && !isLarge && <View style={styles.figureDivider} />}
+              <Stack grow={!isLarge} gap={0} accessible>
                 <Text variant="header" plain align="center">
                   {value}
                 </Text>

@@ -121,7 +121,7 @@ export function CandidateCard({ trial, candidate }) {
               }
             >
               <Icon name={icon} color="accent" />
-              <Text variant="label" align="center">
+              <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
                 {label}
               </Text>
             </Tappable>

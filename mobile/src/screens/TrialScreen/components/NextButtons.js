@@ -35,7 +35,7 @@ export function NextButtons({ trial }) {
       ({ stage }) => stage !== CandidateStage.FELL_THROUGH,
     ).length > 1;
   return (
-    <Stack row>
+    <Stack row wrap>
       {(canCompare || !trial.next) && (
         <Button
           grow
