@@ -8,7 +8,6 @@ import { queryClient } from '../src/api/queryClient';
 import { useGoogleSignIn } from '../src/hooks/useGoogleSignIn';
 
 jest.mock('../src/api/auth');
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const issuer = 'https://issuer.test';
 const google = {

@@ -1,12 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { PhotoRequests } from '../src/components/photos/PhotoRequests';
+import { heldUri } from '../src/services/heldPhotos';
 import { pickPhotos } from '../src/services/photos';
 
 let mockCameraAllowed;
-const mockResize = jest.fn();
+let mockShot;
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = require('react');
   return {
@@ -17,7 +19,7 @@ jest.mock('expo-camera', () => {
     CameraView({ ref, onCameraReady }) {
       useImperativeHandle(ref, () => ({
         takePictureAsync: async () => ({
-          uri: 'file:///shot.heic',
+          uri: mockShot,
           width: 6048,
           height: 8064,
         }),
@@ -27,22 +29,14 @@ jest.mock('expo-camera', () => {
     },
   };
 });
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: (uri) => ({
-      resize: mockResize,
-      release() {},
-      async renderAsync() {
-        if (uri.endsWith('.txt')) throw new Error('Cannot decode');
-        return {
-          release() {},
-          saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }),
-        };
-      },
-    }),
-  },
-}));
+
+function cachedFile(name) {
+  const file = new File(Paths.cache, name);
+  file.create();
+  file.write(name);
+  return file.uri;
+}
+const contentOf = (photo) => new File(heldUri(photo)).textSync();
 
 async function tap(name) {
   const button = await screen.findByRole(
@@ -53,21 +47,26 @@ async function tap(name) {
   await act(async () => void fireEvent.press(button));
 }
 
-const library = (...uris) =>
+const library = (...names) =>
   launchImageLibraryAsync.mockResolvedValueOnce({
-    assets: uris.map((uri) => ({ uri, width: 800, height: 600 })),
+    assets: names.map((name) => ({
+      uri: cachedFile(name),
+      width: 800,
+      height: 600,
+    })),
   });
 
 test('a large camera shot becomes a small JPEG', async () => {
   mockCameraAllowed = true;
+  mockShot = cachedFile('shot.heic');
   const picked = pickPhotos();
   render(<PhotoRequests />);
   await tap('Take a photo');
   await tap('Take the photo');
-  expect(await picked).toEqual([
-    { id: expect.any(String), uri: 'file:///shot.heic.jpeg' },
-  ]);
-  expect(mockResize).toHaveBeenCalledWith({ height: 1600 });
+  expect((await picked).map(contentOf)).toEqual(['shot.heic']);
+  expect(ImageManipulator.manipulate().resize).toHaveBeenCalledWith({
+    height: 1600,
+  });
 });
 
 test('a refused camera and an unreadable file each say so, and leave the choice open', async () => {
@@ -77,14 +76,11 @@ test('a refused camera and an unreadable file each say so, and leave the choice 
   await tap('Take a photo');
   expect(screen.getByText(/The camera is not available/)).toBeOnTheScreen();
 
-  library('file:///notes.txt');
+  library('notes.txt');
   await tap('Choose from library');
   expect(screen.getByText(/not a photo/)).toBeOnTheScreen();
 
-  library('file:///1.png', 'file:///2.png', 'file:///3.png');
+  library('1.png', '2.png', '3.png');
   await tap('Choose from library');
-  expect((await picked).map((photo) => photo.uri)).toEqual([
-    'file:///1.png.jpeg',
-    'file:///2.png.jpeg',
-  ]);
+  expect((await picked).map(contentOf)).toEqual(['1.png', '2.png']);
 });

@@ -15,5 +15,16 @@ for (const name of [
 delete Intl.DateTimeFormat.prototype.formatRange;
 delete Intl.NumberFormat.prototype.formatRange;
 if (Platform.OS === 'ios') delete Intl.NumberFormat.prototype.formatToParts;
-delete Array.prototype.toSorted;
+for (const name of ['toSorted', 'toReversed', 'toSpliced', 'with'])
+  delete Array.prototype[name];
+delete Object.groupBy;
+delete Map.groupBy;
 delete globalThis.crypto;
+
+// A phone's requests are made by React Native's own classes.
+for (const name of ['XMLHttpRequest', 'FormData']) {
+  Object.defineProperty(globalThis, name, {
+    get: () => require(`react-native/Libraries/Network/${name}`).default,
+  });
+}
+globalThis.navigator = { product: 'ReactNative' };

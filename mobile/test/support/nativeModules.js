@@ -7,10 +7,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => {
+  const insets = { top: 59, right: 0, bottom: 34, left: 0 };
+  return {
+    ...require('react-native-safe-area-context/jest/mock').default,
+    useSafeAreaInsets: () => insets,
+  };
+});
 
 jest.mock('expo-constants', () => {
   const config = require('../../app.config');
@@ -36,11 +39,54 @@ jest.mock('expo-constants', () => {
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
+  __esModule: true,
+  default: require('./network').nativeNetworking,
+}));
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+
+jest.mock('expo-image-manipulator', () => {
+  const { File, Paths } = require('expo-file-system');
+  const resize = jest.fn();
+  let saved = 0;
+  const manipulate = (uri) => ({
+    resize,
+    release() {},
+    async renderAsync() {
+      if (uri.endsWith('.txt')) throw new Error('Cannot decode');
+      return {
+        release() {},
+        async saveAsync({ format }) {
+          const copy = new File(Paths.cache, `${++saved}.${format}`);
+          await new File(uri).copy(copy);
+          return { uri: copy.uri };
+        },
+      };
+    },
+  });
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+});
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(),
+  openBrowserAsync: jest.fn(),
+}));
 
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
