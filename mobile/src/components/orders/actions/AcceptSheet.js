@@ -10,7 +10,7 @@ import { TrialNotice } from '../TrialNotice';
 function Displaced({ order }) {
   if (order.rivals.length === 0)
     return <Notice tone="good">No other request wants these days.</Notice>;
-  const names = order.rivals.map((rival) => rival.customerName).join(', ');
+  const names = order.rivals.map((rival) => rival.customerName).join(' and ');
   return (
     <>
       <Notice
