@@ -35,6 +35,7 @@ model Item {
   status             String    @default("active")
   createdAt          DateTime  @db.Timestamptz
   searchText         String?
+  area               Int
 
   @@map("items")
 }

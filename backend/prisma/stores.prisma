@@ -23,6 +23,7 @@ model Store {
   ratingCount      Int      @default(0)
   createdAt        DateTime @db.Timestamptz
   earthPosition    Unsupported("cube")?
+  area             Int
 
   @@map("stores")
 }

@@ -44,8 +44,10 @@ export const canBeKept = ({ range }) =>
       : empty
   })`;
 
-/** It is on offer in store `s`, passes every filter and is free for the dates. */
-export function itemMatches(criteria) {
+const IN_STORE = sql`i.area = s.area AND i."storeId" = s.id`;
+
+/** It is on offer in `place`, passes every filter and is free for the dates. */
+export function itemMatches(criteria, place = IN_STORE) {
   const {
     categories,
     kinds,
@@ -58,7 +60,7 @@ export function itemMatches(criteria) {
     now,
   } = criteria;
   const conditions = [
-    sql`i."storeId" = s.id AND i.status = 'active'`,
+    sql`${place} AND i.status = 'active'`,
     sql`i."pricePerDayCents" BETWEEN ${minPrice} AND ${maxPrice}`,
     categories.length > 0 && sql`i.category = ANY (${categories}::text[])`,
     age && suitsAge(age),

@@ -11,24 +11,35 @@ import { canBeKept, itemMatches, rentOrder } from './item-conditions';
 // A page shares these tiles among its stores, which keeps it under 30 kB.
 const ITEMS_A_PAGE = 80;
 const MOST_ITEMS_A_STORE = 12;
+// When matches are scarce, one sweep of the gear nearby is cheaper than probing on.
+const PROBES_BEFORE_SWEEP = 500;
 
 const chordOf = (km) =>
   2 * EARTH_RADIUS_KM * Math.sin(km / (2 * EARTH_RADIUS_KM));
 
+const centreOf = ({ origin }) =>
+  sql`earth_position(${origin.lat}, ${origin.lng})`;
+
+const isInBox = (criteria) => sql`"earthPosition" <@ (
+  SELECT cube_enlarge(${centreOf(criteria)}, ${chordOf(criteria.radiusKm)}, 3))`;
+
 /**
- * The active stores in the box around the search, each with its `chord`: the
- * straight line through the Earth from the origin, which the index sorts by.
+ * Active stores, each with its `chord`: the straight line through the Earth from
+ * the origin, which the index sorts by.
  */
-function storesInBox({ origin, radiusKm }) {
-  const centre = sql`earth_position(${origin.lat}, ${origin.lng})`;
-  return sql`
-    SELECT id, "ownerId", name, city, currency, "publicLat", "publicLng", "ratingAvg",
-      "ratingCount", "timeZone", "noticeDays", away, "deliveryRadiusKm",
-      "earthPosition" <-> (SELECT ${centre}) AS chord
-    FROM stores
-    WHERE status = 'active'
-      AND "earthPosition" <@ (SELECT cube_enlarge(${centre}, ${chordOf(radiusKm)}, 3))`;
-}
+const storesWhere = (criteria, condition) => sql`
+  SELECT id, area, "ownerId", name, city, currency, "publicLat", "publicLng", "ratingAvg",
+    "ratingCount", "timeZone", "noticeDays", away, "deliveryRadiusKm",
+    "earthPosition" <-> (SELECT ${centreOf(criteria)}) AS chord
+  FROM stores WHERE status = 'active' AND ${condition}`;
+
+const storesInBox = (criteria) => storesWhere(criteria, isInBox(criteria));
+
+/** Runs `query(matches)` once for each area nearby, on the gear that matches regardless of dates. */
+const sweep = (criteria, query) => sql`
+  SELECT found.*
+  FROM (SELECT DISTINCT area FROM stores WHERE status = 'active' AND ${isInBox(criteria)}) AS nearby,
+    LATERAL (${query(itemMatches({ ...criteria, range: null }, sql`i.area = nearby.area`))} OFFSET 0) AS found`;
 
 function storeMatches({ radiusKm, range, now, delivery }) {
   const conditions = [
@@ -57,16 +68,17 @@ function hasGear(criteria, partial) {
     : sql`NOT ${lacksACategory(criteria)}`;
 }
 
-const lowestRent = (criteria, matches) =>
-  sql`(SELECT min(${rentOrder(criteria)}) FROM items i WHERE ${matches})`;
+const lowestRents = (criteria, matches) => sql`
+  SELECT i."storeId", min(${rentOrder(criteria)}) AS rent FROM items i
+  WHERE ${matches} GROUP BY i."storeId"`;
 
-/** The rent of the store's cheapest match in each category asked for, together. */
-function basketRent(criteria, matches, partial) {
-  if (criteria.categories.length < 2) return lowestRent(criteria, matches);
-  return sql`(SELECT sum(rent)::bigint FROM (
-    SELECT min(${rentOrder(criteria)}) AS rent FROM items i
-    WHERE ${matches} GROUP BY i.category) AS cheapest
-    HAVING count(*) >= ${partial ? 1 : criteria.categories.length}::int)`;
+/** For each store, the rent of its cheapest match in each category asked for, together. */
+function basketRents(criteria, matches, partial) {
+  if (criteria.categories.length < 2) return lowestRents(criteria, matches);
+  return sql`
+    SELECT "storeId", sum(rent)::bigint AS rent
+    FROM (${lowestRents(criteria, matches)}, i.category) AS cheapest
+    GROUP BY "storeId" HAVING count(*) >= ${partial ? 1 : criteria.categories.length}::int`;
 }
 
 const isAfter = (after) =>
@@ -74,50 +86,59 @@ const isAfter = (after) =>
     ? sql`(rank, chord, id) > (${after.rank}::bigint, ${after.chord}, ${after.id}::uuid)`
     : sql`true`;
 
+/** Those of the stores that match, taken in `order`. The sweep runs only if the walk gets that far. */
+const walk = (criteria, { partial, after }, stores, order) => sql`
+  SELECT * FROM (
+    SELECT *, row_number() OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) AS step
+    FROM (${stores}) AS s WHERE ${isAfter(after)}) AS s
+  WHERE CASE WHEN step <= ${PROBES_BEFORE_SWEEP}::int OR id IN (
+      ${sweep(criteria, (matches) => sql`SELECT i."storeId" FROM items i WHERE ${matches}`)})
+    THEN ${storeMatches(criteria)} AND ${hasGear(criteria, partial)} END`;
+
 // Stores in one grid cell tie on distance, so all are taken and then ordered by id.
 // A limit that the planner cannot read makes it prefer the index's own order to a sort.
-const byDistance = (criteria, { partial, after }, count) => sql`
-  SELECT * FROM (
+function byDistance(criteria, position, count) {
+  const nearestFirst = sql`
+    SELECT *, 0 AS rank FROM (${storesInBox(criteria)}) AS s
+    ORDER BY chord LIMIT (SELECT NULL::int)`;
+  return sql`
     SELECT * FROM (
-      SELECT *, 0 AS rank FROM (${storesInBox(criteria)}) AS s
-      ORDER BY chord LIMIT (SELECT NULL::int)) AS s
-    WHERE ${isAfter(after)} AND ${storeMatches(criteria)} AND ${hasGear(criteria, partial)}
-    ORDER BY chord FETCH FIRST ${raw(String(count))} ROWS WITH TIES) AS s
-  ORDER BY chord, id LIMIT ${count}`;
+      ${walk(criteria, position, nearestFirst, sql`chord`)}
+      ORDER BY chord FETCH FIRST ${raw(String(count))} ROWS WITH TIES) AS s
+    ORDER BY chord, id LIMIT ${count}`;
+}
 
-const byRating = (criteria, { partial, after }, count) => sql`
-  SELECT * FROM (
+function byRating(criteria, position, count) {
+  const order = sql`rank, chord, id`;
+  const rated = sql`
     SELECT *, -(round("ratingAvg" * 1000)::bigint * 1000000 + "ratingCount") AS rank
-    FROM (${storesInBox(criteria)}) AS s
-    ORDER BY rank, chord, id OFFSET 0) AS s
-  WHERE ${isAfter(after)} AND ${storeMatches(criteria)} AND ${hasGear(criteria, partial)}
-  ORDER BY rank, chord, id LIMIT ${count}`;
+    FROM (${storesInBox(criteria)}) AS s`;
+  return sql`
+    ${walk(criteria, position, rated, order)} ORDER BY ${order} LIMIT ${count}`;
+}
 
-// Calendars are the costly part. No store can be cheaper than its `floor`, the lowest
+// Calendars are the costly part. No store can be cheaper than its floor, the lowest
 // rent regardless of them, so any `count` stores rule out all whose floor is dearer.
 function byPrice(criteria, { partial, after }, count) {
-  const undated = itemMatches({ ...criteria, range: null });
   // A partial store may end up with a single category free.
-  const floor = partial
-    ? lowestRent(criteria, undated)
-    : basketRent(criteria, undated);
-  const priced = (stores) => sql`
+  const floorsOf = partial ? lowestRents : basketRents;
+  const rents = basketRents(criteria, itemMatches(criteria), partial);
+  const priced = (floors) => sql`
     SELECT * FROM (
-      SELECT *, ${basketRent(criteria, itemMatches(criteria), partial)} AS rank
-      FROM (${stores}) AS s WHERE ${storeMatches(criteria)} OFFSET 0) AS s
+      SELECT s.*, (SELECT rent FROM (${rents}) AS free) AS rank
+      FROM (${floors}) AS floor,
+        LATERAL (${storesWhere(criteria, sql`id = floor."storeId"`)} OFFSET 0) AS s
+      WHERE ${storeMatches(criteria)} OFFSET 0) AS s
     WHERE rank IS NOT NULL AND ${isAfter(after)} AND ${hasGear(criteria, partial)}`;
   return sql`
     WITH floors AS MATERIALIZED (
-      SELECT * FROM (
-        SELECT *, ${floor} AS floor
-        FROM (${storesInBox(criteria)}) AS s OFFSET 0) AS s
-      WHERE floor IS NOT NULL),
+      ${sweep(criteria, (matches) => floorsOf(criteria, matches))}),
     ceiling AS (
       SELECT max(rank) AS rank FROM (
         SELECT rank FROM (
-          ${priced(sql`SELECT * FROM floors ORDER BY floor OFFSET 0`)} LIMIT ${4 * count}) AS likely
+          ${priced(sql`SELECT * FROM floors ORDER BY rent OFFSET 0`)} LIMIT ${4 * count}) AS likely
         ORDER BY rank LIMIT ${count}) AS best)
-    ${priced(sql`SELECT * FROM floors WHERE floor <= (SELECT rank FROM ceiling)`)}
+    ${priced(sql`SELECT * FROM floors WHERE rent <= (SELECT rank FROM ceiling)`)}
     ORDER BY rank, chord, id LIMIT ${count}`;
 }
 

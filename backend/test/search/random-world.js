@@ -122,6 +122,7 @@ const without = (key, { [key]: _, ...rest }) => rest;
 export async function saveStores(tx, stores) {
   // No owners or orders stand behind these rows, so their references go unchecked.
   await tx.run(sql`SET LOCAL session_replication_role = replica`);
+  await tx.run(sql`ALTER TABLE items ENABLE ALWAYS TRIGGER listed`);
   const createdAt = new Date().toISOString();
   function insert(table, rows) {
     const columns = raw(
