@@ -1,26 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
+import { codeQuery } from '../api/code';
 import { queryClient } from '../api/queryClient';
 import { CrashBoundary } from '../components/layout/CrashBoundary';
 import { QueryBoundary } from '../components/layout/QueryBoundary';
 import { Screen } from '../components/layout/Screen';
 import { SlidesUpContext } from '../components/layout/ScreenHeader';
 
-// A query, so that a screen's code is retried and waits for the network like any data.
-const codeOf = ({ name, load }) => ({
-  queryKey: ['screen-code', name],
-  queryFn: async () => (await load()).default,
-  staleTime: 'static',
-  networkMode: 'offlineFirst',
-  retry: 1,
-  meta: { persist: false },
-});
-
 export const preloadScreen = (route) =>
-  queryClient.prefetchQuery(codeOf(route));
+  queryClient.prefetchQuery(codeQuery(route));
 
 export function lazyScreen(route, { hasBack = false } = {}) {
   return function LazyScreen(props) {
-    const code = useQuery(codeOf(route));
+    const code = useQuery(codeQuery(route));
     const Loaded = code.data;
     return (
       <SlidesUpContext value={Boolean(route.modal)}>

@@ -1,17 +1,20 @@
-import { lazy, Suspense } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { codeQuery } from '../../api/code';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { mapColors } from '../../theme/mapColors';
 
-const LeafletMap = lazy(() => import('./leaflet/LeafletMap.web'));
+const leafletCode = codeQuery({
+  name: 'LeafletMap',
+  load: () => import('./leaflet/LeafletMap.web'),
+});
 
 export function GearMap(props) {
   const { land } = mapColors(useTheme());
+  const LeafletMap = useQuery(leafletCode).data;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: land }]}>
-      <Suspense>
-        <LeafletMap {...props} />
-      </Suspense>
+      {LeafletMap && <LeafletMap {...props} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useComparison } from '../../api/trials';
-import { QueryBoundary, Screen } from '../../components/layout';
+import { QueryBoundary, Screen, ScreenScroll } from '../../components/layout';
 import { UnsentNotice } from '../../components/trials/UnsentNotice';
 import { Button, EmptyState, SkeletonList } from '../../components/ui';
 import { shareText } from '../../services/share';
@@ -28,7 +28,11 @@ export default function CompareScreen({ route, navigation }) {
     >
       <QueryBoundary
         query={query}
-        skeleton={<SkeletonList count={5} height={72} />}
+        skeleton={
+          <ScreenScroll>
+            <SkeletonList count={5} height={72} />
+          </ScreenScroll>
+        }
       >
         {(comparison) =>
           hasCandidates ? (

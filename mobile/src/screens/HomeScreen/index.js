@@ -46,7 +46,7 @@ function Search({ place }) {
 
   useRefreshOnReturn(query);
   // The map is slow to set up, so the first results are painted before it.
-  const hasMap = useDeferredValue(!query.isLoading, false);
+  const hasMap = useDeferredValue(query.isFetched || !query.isLoading, false);
 
   const [listed, setListed] = useState(false);
   const [sheet, setSheet] = useState(null);

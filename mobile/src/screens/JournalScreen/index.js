@@ -76,7 +76,7 @@ export default function JournalScreen({ route, navigation }) {
     candidates.length > 1 && candidates[(position + 1) % candidates.length];
 
   const footer = position >= 0 && (
-    <Stack row>
+    <Stack row wrap>
       {other && (
         <Button
           grow
