@@ -78,7 +78,43 @@ test('acceptance check 5: 3 days at 5.00 total 16.50, with the deposit shown apa
   });
 });
 
+test('an item can be shared with its dates, and leads to a chat with its store', async () => {
+  const item = await market.listItem(provider);
+  const app = await openItem(
+    item,
+    `?start=${june(10, 12).start}&end=${june(10, 12).end}`,
+    {
+      permissions: ['clipboard-read', 'clipboard-write'],
+    },
+  );
+  await app.see('€16.50 total');
+  await app.tap('Share');
+  await app.see('Copied');
+  const shared = await app.page.evaluate(() => navigator.clipboard.readText());
+
+  await app.page.goto(shared.match(/http\S+/)[0]);
+  await app.see('€16.50 total');
+  await app.tap('Chat');
+  await app.fill('Message', 'Does it have a mattress?');
+  await app.tap('Send');
+  await app.see('Does it have a mattress?');
+  await app.gone('Pending');
+  expect((await ok(provider.get('/conversations'))).results).toHaveLength(1);
+});
+
 describe('the calendar', () => {
+  test('prices the shortest rental at the first tap, and going back from its order leads home', async () => {
+    const app = await openItem(await market.listItem(provider, { minDays: 2 }));
+    await tapDays(app, '10 June');
+    await app.see('€11.00 so far');
+    await app.tap('Book');
+    await pay(app);
+    expect(await ordersOf(customer)).toMatchObject([june(10, 11)]);
+
+    await app.tap('Back');
+    await app.see('Where');
+  });
+
   test.each(['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritimati'])(
     'books the day that was tapped on a phone in %s',
     async (timezoneId) => {

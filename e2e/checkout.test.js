@@ -126,6 +126,11 @@ test.each(['payments/intent', 'orders'])(
     await app.tap(/^Continue to payment ·/);
     await app.tap('Send request');
     await app.see('The server cannot be reached');
+    await app.see(
+      route === 'orders'
+        ? 'may have gone through'
+        : 'it is released after an hour',
+    );
 
     await app.page.reload();
     if (route === 'orders') {
