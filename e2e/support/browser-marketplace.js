@@ -36,7 +36,7 @@ class BrowserMarketplace extends Marketplace {
     this.browser = await launchChromium();
   }
 
-  /** Opens the app as the caller `as` or the account `name`; with neither, signed out. */
+  /** Opens the app as the caller `as` or the account `name`; with neither, signed out. A null `path` loads nothing yet. */
   async openApp({
     name,
     as,
@@ -77,7 +77,7 @@ class BrowserMarketplace extends Marketplace {
         app.faults.push(`The app asked for ${request.url()}`);
     });
     if (largeText) await app.doubleTextSize();
-    await app.goto(path);
+    if (path !== null) await app.goto(path);
     return app;
   }
 
