@@ -1,3 +1,5 @@
+import { AdminService } from '../../src/admin/admin.service';
+import { PaymentGateway } from '../../src/payments/payment-gateway';
 import { addDays, instantIn } from '../../src/rules/days';
 import { ok } from '../support/caller';
 
@@ -59,6 +61,19 @@ export class Scene {
     return cardOf(this.server, this.family);
   }
 
+  async paidOut() {
+    const statement = await this.server
+      .service(PaymentGateway)
+      .statement({ reference: this.order.paymentIntentId });
+    return statement.paidOutCents;
+  }
+
+  admin(command, input) {
+    return this.server
+      .service(AdminService)
+      .run(command, { orderId: this.order.id, ...input });
+  }
+
   goTo(day, time = '09:00') {
     return this.server.moveClockTo(instantIn(this.order.timeZone, day, time));
   }
@@ -94,3 +109,7 @@ export async function cardOf(server, family) {
 }
 
 export const refusal = ({ status, body }) => [status, body.code];
+
+/** Noon in Berlin on a day far from a clock change, so that hours and days line up. */
+export const startAtWinterNoon = (server) =>
+  server.moveClockTo(`${new Date().getUTCFullYear() + 1}-11-05T11:00:00Z`);
