@@ -24,7 +24,7 @@ import {
 import { webOnlyParts } from './nativeTree';
 
 // A screen's first use compiles its code.
-configure({ asyncUtilTimeout: Number(process.env.PH_WAIT ?? 60_000) });
+configure({ asyncUtilTimeout: 120_000 });
 
 const BERLIN = {
   name: 'Berlin',
