@@ -331,3 +331,15 @@ test('offline, the last results stay and a new search waits for the network', as
   await app.setOffline(false);
   await app.see('City stroller');
 });
+
+test('results show although the map’s code cannot be fetched', async () => {
+  const app = await open({ home: MUNICH, path: null });
+  await app.page.route(/LeafletMap/, (call) => call.abort());
+  const failure = app.page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('LeafletMap'),
+  );
+  await app.goto('');
+  await failure;
+  await app.tap('List');
+  await app.see('Isar Cots');
+});
