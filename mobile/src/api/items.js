@@ -55,7 +55,8 @@ const attempt = createAccountStore('unanswered-item', () => NO_ATTEMPT);
 async function createItem(fields) {
   if (attempt.getState().first?.title !== fields.title)
     attempt.setState({ first: fields, id: null });
-  let { first, id } = attempt.getState();
+  const { first } = attempt.getState();
+  let { id } = attempt.getState();
   try {
     let item = id ? null : await postOnce('/items', first);
     if (first !== fields) {
