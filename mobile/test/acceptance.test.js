@@ -54,6 +54,7 @@ test('acceptance check 1: Google sign-in and onboarding lead to an empty map tha
   await tap('Find gear');
 
   await see('No gear here yet — widen the radius.');
+  await screen.findByTestId('map-frame');
   await layOut();
   const map = await screen.findByTestId('map');
   expect(map.props.initialRegion.latitude).toBeCloseTo(38.7, 0);

@@ -25,7 +25,7 @@ beforeAll(async () => {
 async function openMap() {
   await launchApp(await onboard(await market.signIn()));
   await screen.findByRole('button', { name: 'Where: Berlin' });
-  fireEvent(screen.getByTestId('map-frame'), 'layout', {
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
   });
   return screen.getByTestId('map');
