@@ -29,6 +29,14 @@ async function assertRoomFor(tx, storeId, itemId) {
   }
 }
 
+/** Lost gear is paused and overdue. Listing it again says that it has turned up. */
+const forgetLoss = (tx, item) =>
+  tx.run(sql`
+    UPDATE items SET "dueBackOn" = NULL
+    WHERE id = ${item.id} AND NOT EXISTS (
+      SELECT FROM orders
+      WHERE "storeId" = ${item.storeId} AND status = 'active' AND items.id = ANY ("itemIds"))`);
+
 /** Adds, edits and deletes a provider's listings. */
 @Injectable()
 @Dependencies(Database, Clock, MediaService)
@@ -83,6 +91,8 @@ export class ItemsService {
       const changes = onlyPauses
         ? input
         : await this.#checkedColumns(tx, store, item, input);
+      if (item.dueBackOn && changes.status === ItemStatus.ACTIVE)
+        await forgetLoss(tx, item);
       return itemView(
         await tx.one(
           sql`UPDATE items SET ${assignedColumns(changes)} WHERE id = ${itemId} RETURNING *`,

@@ -210,6 +210,11 @@ describe('overdue gear', () => {
   test('can be reported lost after 7 days', async () => {
     const scene = await Scene.active(server, short);
     const claim = { note: 'No answer for a week.', claimCents: 2000 };
+    const next = await scene.rival({
+      start: scene.afterEnd(8),
+      end: scene.afterEnd(9),
+    });
+    await next.act('provider', 'accept');
     await scene.goTo(scene.afterEnd(6));
     expect(refusal(await scene.try('provider', 'lost', claim))).toEqual([
       409,
@@ -222,5 +227,13 @@ describe('overdue gear', () => {
     expect(
       (await ok(scene.provider.get(`/items/${scene.item.id}`))).status,
     ).toBe('paused');
+    expect((await next.act('family', 'release')).status).toBe('cancelled');
+
+    await ok(
+      scene.provider.patch(`/items/${scene.item.id}`, { status: 'active' }),
+    );
+    expect((await scene.rival(await server.days(5, 6))).order.status).toBe(
+      'requested',
+    );
   });
 });

@@ -48,9 +48,11 @@ export const blocksOf = (order) => [
 /** For each item: when it is due back, and the status that the order gives it, if any. */
 export function itemStatesOf(order) {
   const lost = order.claim?.lost && order.claim.awardCents !== null;
+  // Lost gear stays overdue, so that the next family can still ask to be released.
+  const isOut = order.status === OrderStatus.ACTIVE || lost;
   return order.lines.map(({ itemId, kept }) => ({
     id: itemId,
-    dueBackOn: order.status === OrderStatus.ACTIVE && !kept ? order.end : null,
+    dueBackOn: isOut && !kept ? order.end : null,
     status: (kept && ItemStatus.SOLD) || (lost && ItemStatus.PAUSED) || null,
   }));
 }

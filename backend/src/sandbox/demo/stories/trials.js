@@ -38,14 +38,12 @@ async function keepJournal(demo, { order, trial, candidate }, scores, note) {
     { note },
   ];
   for (const [index, entry] of entries.entries()) {
-    await demo
-      .service(JournalService)
-      .add(...candidate, {
-        id: demoId(`${order.id}/${index}`),
-        note: '',
-        photos: [],
-        ...entry,
-      });
+    await demo.service(JournalService).add(...candidate, {
+      id: demoId(`${order.id}/${index}`),
+      note: '',
+      photos: [],
+      ...entry,
+    });
   }
 }
 
@@ -87,11 +85,9 @@ export async function pastTrials(demo) {
 /** Maya has two strollers at home, and the first is due back tomorrow. */
 export async function strollerTrial(demo) {
   const cabin = await tryOut(demo, 'Maya', 'Greta', 'cabinStroller', [-5, 1]);
-  await demo
-    .service(TrialsService)
-    .edit(demo.userId('Maya'), cabin.trial.id, {
-      question: 'Which stroller fits our car?',
-    });
+  await demo.service(TrialsService).edit(demo.userId('Maya'), cabin.trial.id, {
+    question: 'Which stroller fits our car?',
+  });
   await keepJournal(
     demo,
     cabin,
