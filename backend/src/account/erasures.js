@@ -3,7 +3,7 @@
 import { sql } from '../common/database/sql';
 import { Role } from '../rules/enums';
 
-export const FORMER_MEMBER = 'Former member';
+const FORMER_MEMBER = 'Former member';
 
 const storeOf = (userId) =>
   sql`(SELECT id FROM stores WHERE "ownerId" = ${userId})`;

@@ -2,7 +2,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { LRUCache } from 'lru-cache';
 
-export const MINUTE = 60_000;
+const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 

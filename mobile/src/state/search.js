@@ -18,7 +18,7 @@ export const noFilters = {
   sort: SearchSort.DISTANCE,
 };
 
-export const isSamePlace = (a, b) => a.lat === b.lat && a.lng === b.lng;
+const isSamePlace = (a, b) => a.lat === b.lat && a.lng === b.lng;
 
 // Yesterday here may still be today at the store.
 const unlessPast = (range) =>

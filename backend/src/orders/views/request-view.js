@@ -22,7 +22,7 @@ export const customerWithBackground = ({
 });
 
 /** Before acceptance the provider learns only roughly how far a delivery goes. */
-export const deliveryDistance = (order, store) => ({
+const deliveryDistance = (order, store) => ({
   distanceKm: Math.max(
     1,
     Math.round(distanceKm(publicPosition(store), order.delivery)),

@@ -7,7 +7,7 @@ export const MAX_ZOOM = 17;
 const kmPerLngDegree = (lat) =>
   KM_PER_DEGREE * Math.max(0.01, Math.cos((lat * Math.PI) / 180));
 
-export const wrapLng = (lng) => ((((lng + 180) % 360) + 360) % 360) - 180;
+const wrapLng = (lng) => ((((lng + 180) % 360) + 360) % 360) - 180;
 
 /** The longitude, give or take whole turns, that lies closest to `nearLng`. */
 export const lngNear = (lng, nearLng) => nearLng + wrapLng(lng - nearLng);

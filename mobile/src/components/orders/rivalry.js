@@ -1,7 +1,7 @@
 import { countDays } from '../../utils/days';
 
 /** A request in the shape in which the server lists its rivals. */
-export function asContender({ id, customer, start, end, earningsCents }) {
+function asContender({ id, customer, start, end, earningsCents }) {
   return { id, customerName: customer.displayName, start, end, earningsCents };
 }
 
