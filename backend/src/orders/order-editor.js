@@ -14,6 +14,11 @@ import { lockStore } from '../stores/lock-store';
 import { OrderWriter } from './storage/order-writer';
 import { itemIdsOf, readOrder, readRequestsFor } from './storage/read-orders';
 
+// Read with the order, because it usually spares the search for displaced requests.
+const contestedColumn = sql`, EXISTS (
+  SELECT FROM orders WHERE "storeId" = o."storeId" AND status = 'requested'
+    AND "itemIds" && o."itemIds" AND id <> o.id) AS "isContested"`;
+
 const settledFootprint = (order) => [
   blocksOf({ ...order, pending: null }),
   itemStatesOf(order).map(({ status }) => status),
@@ -26,6 +31,7 @@ function mayDisplace({ stored, order }) {
     return Boolean(stored.pending || stored.change);
   const takesDays = isOpen(order) || order.lines.some((line) => line.kept);
   return (
+    stored.isContested &&
     takesDays &&
     !isDeepStrictEqual(settledFootprint(stored), settledFootprint(order))
   );
@@ -50,7 +56,7 @@ export class OrderEditor {
       const storeId = sql`(SELECT "storeId" FROM orders WHERE id = ${orderId})`;
       const [store, stored] = await Promise.all([
         lockStore(tx, storeId, sql`id`),
-        readOrder(tx, orderId),
+        readOrder(tx, orderId, contestedColumn),
       ]);
       if (!store) throw notFound('order');
 

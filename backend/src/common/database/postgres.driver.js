@@ -19,6 +19,14 @@ const types = {
 // A broken connection also fails its running query, which is where it is reported.
 const ignore = () => {};
 
+/** Holds the client's writes back until this tick ends, so that they leave as one packet. */
+function batching(client) {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client;
+}
+
 export class PostgresDriver {
   #statementNames = new StatementNames();
   #listener = null;
@@ -57,19 +65,28 @@ export class PostgresDriver {
   async transaction(work) {
     const client = await this.pool.connect();
     let broken;
+    const connection = {
+      query: (text, values) => this.query(text, values, batching(client)),
+      script: async (text) =>
+        [await client.query({ text, query_timeout: SCRIPT_TIMEOUT_MS })]
+          .flat()
+          .at(-1),
+    };
     try {
-      await client.query('BEGIN');
-      const result = await work({
-        query: (text, values) => this.query(text, values, client),
-        script: async (text) =>
-          [await client.query({ text, query_timeout: SCRIPT_TIMEOUT_MS })]
-            .flat()
-            .at(-1),
-      });
+      // BEGIN travels with the first statements. Should it fail, closing the connection ends the work.
+      const [, result] = await Promise.all([
+        batching(client)
+          .query('BEGIN')
+          .catch((error) => {
+            broken = error;
+            throw error;
+          }),
+        work(connection),
+      ]);
       await client.query('COMMIT');
       return result;
     } catch (error) {
-      if (isConnectionLost(error)) broken = error;
+      if (broken || isConnectionLost(error)) broken = error;
       else
         await client.query('ROLLBACK').catch((failure) => (broken = failure));
       throw error;

@@ -90,10 +90,11 @@ export class CheckoutService {
 
   /** Requests run side by side, but not beside an accept or the deletion of either account. */
   async #shareLocks(tx, userId, itemId) {
+    // Shown the status, PostgreSQL may read the index of everybody's requests instead.
     const locked = await tx.one(sql`
       SELECT s."payoutAccountId",
         (SELECT count(*) FROM orders
-         WHERE "customerId" = ${userId} AND status = 'requested') AS "openRequests"
+         WHERE "customerId" = ${userId} AND status = (SELECT 'requested')) AS "openRequests"
       FROM stores s, users u
       WHERE s.id = (SELECT "storeId" FROM items WHERE id = ${itemId})
         AND u.id = ${userId} AND u."deletedAt" IS NULL
