@@ -2,6 +2,8 @@ const { chromium } = require('playwright-core');
 const which = require('which');
 
 const NAMES = [
+  // It has no browser window to draw, so each page costs far less.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

@@ -3,6 +3,7 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const execa = require('execa');
+const { copyBlankDatabase } = require('./blank-database');
 const { SERVER_COMMAND } = require('./paths');
 
 const READY = /Ready at (http:\/\/\S+?)\/app/;
@@ -18,6 +19,8 @@ async function startServerProcess({
   command = [process.execPath, SERVER_COMMAND],
 } = {}) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'baby-gear-data-'));
+  // With the demo it is a true first start, as a new user has it.
+  if (!demo && !env?.DATABASE_URL) await copyBlankDatabase(dataDir);
   const [program, ...args] = command;
   let child;
 

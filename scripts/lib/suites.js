@@ -4,7 +4,7 @@ const { findPostgres } = require('./postgres');
 const CHROMIUM = {
   name: 'Chromium',
   find: findChromium,
-  debianPackage: 'chromium',
+  debianPackage: 'chromium-headless-shell',
 };
 const POSTGRES = {
   name: 'PostgreSQL',

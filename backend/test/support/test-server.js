@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { copyBlankDatabase } from '../../../scripts/lib/blank-database';
 import { Database } from '../../src/common/database/database';
 import { readSettings } from '../../src/common/settings';
 import { startServer } from '../../src/server';
@@ -12,6 +13,7 @@ export class TestServer extends Marketplace {
   async start(env = {}) {
     this.dataDir = await mkdtemp(path.join(os.tmpdir(), 'baby-gear-'));
     this.database = await createTestDatabase();
+    if (!this.database.url) await copyBlankDatabase(this.dataDir);
     this.settings = readSettings({
       PORT: '0',
       DEMO: 'off',
