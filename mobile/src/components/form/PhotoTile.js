@@ -32,7 +32,12 @@ export function PhotoTile({
         </View>
       </Tappable>
       {isCover && !isWaiting && (
-        <Text variant="overline" color="onFill" style={styles.cover}>
+        <Text
+          variant="overline"
+          color="onFill"
+          maxFontSizeMultiplier={1.2}
+          style={styles.cover}
+        >
           Cover
         </Text>
       )}

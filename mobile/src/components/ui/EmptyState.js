@@ -65,7 +65,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     justifyContent: 'center',
     gap: space(2),
     paddingVertical: space(10),
-    paddingHorizontal: space(2),
+    paddingHorizontal: space(3),
   },
   illustration: { marginBottom: space(3) },
   circle: {
