@@ -5,7 +5,6 @@ const path = require('node:path');
 const { setTimeout: sleep } = require('node:timers/promises');
 const {
   CreateBucketCommand,
-  DeleteObjectCommand,
   PutObjectCommand,
   S3Client,
 } = require('@aws-sdk/client-s3');
@@ -20,6 +19,7 @@ const INSTALLED = fromRoot('.cache/seaweedfs');
 const PACKAGE = 'seaweedfs=4.18';
 const BUCKET = 'photos';
 const MAX_POLLS = 240;
+const PROBE_BYTES = 100_000;
 
 const findSeaweed = () =>
   which.sync('weed', { nothrow: true }) ??
@@ -49,7 +49,7 @@ async function portFlags() {
   return Object.fromEntries(names.map((name, at) => [name, [...ports][at]]));
 }
 
-/** The store answers some seconds before it can take a file. */
+/** The store answers, and even takes a first small file, many seconds before it takes photos. */
 async function createBucket(endpoint, credentials, weed) {
   const client = new S3Client({
     endpoint,
@@ -58,21 +58,27 @@ async function createBucket(endpoint, credentials, weed) {
     forcePathStyle: true,
     maxAttempts: 1,
   });
-  const probe = { Bucket: BUCKET, Key: 'probe' };
-  const commands = [
-    new CreateBucketCommand({ Bucket: BUCKET }),
-    new PutObjectCommand({ ...probe, Body: 'ready' }),
-    new DeleteObjectCommand(probe),
-  ];
-  for (let polls = 1; commands.length > 0; polls += 1) {
+  const create = () => client.send(new CreateBucketCommand({ Bucket: BUCKET }));
+  const storeProbe = (Key) =>
+    client.send(
+      new PutObjectCommand({
+        Bucket: BUCKET,
+        Key,
+        Body: Buffer.alloc(PROBE_BYTES),
+      }),
+    );
+  const probe = () =>
+    Promise.all(['probe-a', 'probe-b', 'probe-c'].map(storeProbe));
+  const steps = [create, probe, probe];
+  for (let polls = 1; steps.length > 0; polls += 1) {
     try {
-      await client.send(commands[0]);
-      commands.shift();
+      await steps[0]();
+      steps.shift();
     } catch (error) {
       if (weed.exitCode !== null) throw new Error((await weed).stderr);
       if (polls >= MAX_POLLS) throw error;
-      await sleep(500);
     }
+    await sleep(500);
   }
   client.destroy();
 }
