@@ -9,6 +9,7 @@ import { ItemStatus, Visibility } from '../rules/enums';
 import { Limits } from '../rules/limits';
 import { listingFaults, listingStatus } from '../rules/listing';
 import { productKeys } from '../rules/model-key';
+import { OPEN } from '../rules/orders/states';
 import { conflict, invalid, notFound } from '../rules/problem';
 import { refusedGear } from '../rules/refused-gear';
 import { assertOwner } from '../stores/assert-owner';
@@ -107,7 +108,7 @@ export class ItemsService {
       const openOrder = await tx.one(sql`
         SELECT id FROM orders
         WHERE "storeId" = ${store.id} AND ${itemId}::uuid = ANY ("itemIds")
-          AND status IN ('requested', 'accepted', 'active', 'returned')
+          AND status = ANY (${OPEN}::text[])
         LIMIT 1`);
       if (openOrder) {
         throw conflict(

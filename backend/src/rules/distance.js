@@ -11,3 +11,7 @@ export function distanceKm(from, to) {
       Math.sin(radians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
+
+/** Measured to the store's public position, so that no distance gives its home away. */
+export const kmToStore = (origin, { publicLat, publicLng }) =>
+  distanceKm(origin, { lat: publicLat, lng: publicLng });

@@ -3,8 +3,8 @@ import { loadGear } from '../availability/load-gear';
 import { Database } from '../common/database/database';
 import { hasLaterOrder, nearestFreeRanges } from '../rules/availability';
 import { daysBetween } from '../rules/days';
+import { kmToStore } from '../rules/distance';
 import { Limits } from '../rules/limits';
-import { kmToStore } from './search-views';
 import { matchesQuery, nearestQuery } from './store-queries';
 
 const STORES_ASKED = 3;

@@ -1,9 +1,6 @@
 import { countDays } from '../rules/days';
-import { distanceKm } from '../rules/distance';
+import { kmToStore } from '../rules/distance';
 import { rentFor, sum, withFee } from '../rules/prices';
-
-export const kmToStore = (origin, { publicLat, publicLng }) =>
-  distanceKm(origin, { lat: publicLat, lng: publicLng });
 
 const totalOf = (items, range) =>
   range &&

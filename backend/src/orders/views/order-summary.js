@@ -1,6 +1,7 @@
 import { countDays } from '../../rules/days';
 import { Actor, OrderStatus } from '../../rules/enums';
 import {
+  chargeTotals,
   overdueRent,
   owedCents,
   paidRent,
@@ -36,8 +37,7 @@ function moneyView(order, isProvider) {
   const { money } = order;
   return {
     authorisedCents: money.authorisation?.cents ?? 0,
-    chargedCents: sum(money.charges, (charge) => charge.cents),
-    refundedCents: sum(money.charges, (charge) => charge.refundedCents),
+    ...chargeTotals(order),
     heldCents: money.hold?.cents ?? 0,
     heldUntil: money.hold?.expiresAt ?? null,
     owedCents: owedCents(order),

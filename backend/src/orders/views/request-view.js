@@ -1,8 +1,7 @@
 // What a provider needs to know before answering a request.
 import { sql } from '../../common/database/sql';
 import { isOverdue } from '../../rules/availability';
-import { distanceKm } from '../../rules/distance';
-import { publicPosition } from '../../rules/orders/quote';
+import { kmToStore } from '../../rules/distance';
 import { reservableIds, rivalsOf } from '../../rules/orders/rivals';
 import { summaryColumns } from './order-summary';
 
@@ -23,10 +22,7 @@ export const customerWithBackground = ({
 
 /** Before acceptance the provider learns only roughly how far a delivery goes. */
 const deliveryDistance = (order, store) => ({
-  distanceKm: Math.max(
-    1,
-    Math.round(distanceKm(publicPosition(store), order.delivery)),
-  ),
+  distanceKm: Math.max(1, Math.round(kmToStore(order.delivery, store))),
 });
 
 /** Adds to a summary what accepting would reserve, and whom it would turn away. */

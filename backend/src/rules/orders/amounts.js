@@ -38,8 +38,15 @@ export const currentAmounts = (order) => ({
   earningsCents: settlement(order).earningsCents,
 });
 
-export const netChargedCents = ({ money }) =>
-  sum(money.charges, (charge) => charge.cents - charge.refundedCents);
+export const chargeTotals = ({ money }) => ({
+  chargedCents: sum(money.charges, (charge) => charge.cents),
+  refundedCents: sum(money.charges, (charge) => charge.refundedCents),
+});
+
+export function netChargedCents(order) {
+  const { chargedCents, refundedCents } = chargeTotals(order);
+  return chargedCents - refundedCents;
+}
 
 /** Overdue days that the card has not paid for. */
 export const owedCents = (order) =>

@@ -1,8 +1,12 @@
 // An order's record of its card, and the gateway calls that follow from its state.
 // A step is `{method, request}`. Its key is fixed when it is stored, so it can be repeated.
 import { OrderStatus } from '../enums';
-import { sum } from '../prices';
-import { depositNeeded, netChargedCents, settlement } from './amounts';
+import {
+  chargeTotals,
+  depositNeeded,
+  netChargedCents,
+  settlement,
+} from './amounts';
 import { isOpen } from './states';
 
 export const openingMoney = (intent, payoutAccountId) => ({
@@ -117,10 +121,9 @@ export const isUnsettled = (order) =>
 
 /** What the gateway's statement shows once every step is done. */
 export function statementOf({ money }, now) {
-  const { authorisation, hold, charges, paidOutCents } = money;
+  const { authorisation, hold, paidOutCents } = money;
   return {
-    chargedCents: sum(charges, (charge) => charge.cents),
-    refundedCents: sum(charges, (charge) => charge.refundedCents),
+    ...chargeTotals({ money }),
     heldCents:
       (authorisation?.cents ?? 0) + (hold?.expiresAt > now ? hold.cents : 0),
     paidOutCents,

@@ -3,7 +3,7 @@ import { NIL, v5 as nameBasedUuid } from 'uuid';
 import { hasLaterOrder, nearestFreeRanges, obstaclesTo } from '../availability';
 import { priceToKeep } from '../credit';
 import { countDays } from '../days';
-import { distanceKm } from '../distance';
+import { kmToStore } from '../distance';
 import { ItemStatus, StoreStatus } from '../enums';
 import { refusalFor } from '../obstacle-refusal';
 import {
@@ -51,11 +51,6 @@ export const freezeLine = (item, range) => ({
   kept: null,
 });
 
-export const publicPosition = (store) => ({
-  lat: store.publicLat,
-  lng: store.publicLng,
-});
-
 function assertOnOffer({ store, items }, customerId) {
   if (store.ownerId === customerId) {
     throw forbidden(
@@ -78,7 +73,7 @@ function assertDeliverable({ store, items }, destination) {
   const pickupOnly = items.find((item) => !item.deliveryOffered);
   if (pickupOnly)
     throw invalid({ delivery: `${pickupOnly.title} can only be picked up.` });
-  const km = distanceKm(publicPosition(store), destination);
+  const km = kmToStore(destination, store);
   if (km > store.deliveryRadiusKm) {
     throw invalid({
       delivery: `This pin is ${km.toFixed(1)} km away, and the store delivers within ${store.deliveryRadiusKm} km.`,
