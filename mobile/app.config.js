@@ -102,7 +102,6 @@ module.exports = {
   ],
   extra: {
     apiUrl: env.API_URL,
-    sandboxKey: env.SANDBOX_KEY,
     bugsnagKey: env.BUGSNAG_KEY,
     // Without its key the Google provider crashes on iOS, where Apple's map can stand in.
     hasIosMapsKey: Boolean(env.GOOGLE_MAPS_IOS_KEY),

@@ -36,8 +36,8 @@ main(async () => {
   const flags = values.quick ? ['--no-minify', '--max-workers', '2'] : [];
   await expo(['export', '--platform', 'web', '--output-dir', out, ...flags], {
     stdio: 'inherit',
-    // The web build talks to the server that serves it, and is readable by anyone.
-    env: { API_URL: undefined, SANDBOX_KEY: undefined },
+    // The web build talks to the server that serves it.
+    env: { API_URL: undefined },
   });
   if (!values.quick) await precompress(out);
 });

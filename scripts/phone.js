@@ -1,5 +1,5 @@
 // Serves the sandbox and the app's code to a phone on the same network.
-const { randomBytes } = require('node:crypto');
+// Anyone there can read what Metro serves, so only the server knows the sandbox's key.
 const execa = require('execa');
 const { lanNetwork } = require('lan-network');
 const { expo } = require('./lib/expo');
@@ -9,20 +9,19 @@ const { sideBySide } = require('./lib/side-by-side');
 
 main(async () => {
   const HOST = process.env.HOST ?? (await lanNetwork()).address;
-  const { PORT = '3000', SANDBOX_KEY = randomBytes(16).toString('hex') } =
-    process.env;
+  const { PORT = '3000' } = process.env;
   const reach = HOST === '127.0.0.1' ? '--localhost' : '--lan';
 
   await sideBySide([
     execa(process.execPath, [SERVER_COMMAND], {
       stdio: ['ignore', 'inherit', 'inherit'],
-      env: { HOST, PORT, SANDBOX_KEY },
+      env: { HOST, PORT },
     }),
     expo(['start', reach, ...process.argv.slice(2)], {
       stdio: 'inherit',
       env: {
         API_URL: `http://${HOST}:${PORT}`,
-        SANDBOX_KEY,
+        SANDBOX_KEY: undefined,
         REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
       },
     }),

@@ -39,6 +39,7 @@ const { config, plist, manifest } = introspect({
   APP_ID: 'org.example.gear',
   API_URL: 'https://gear.example',
   BUGSNAG_KEY: 'crash-key',
+  SANDBOX_KEY: 'SECRET',
   GOOGLE_MAPS_IOS_KEY: 'ios-key',
   GOOGLE_MAPS_ANDROID_KEY: 'android-key',
 });
@@ -92,6 +93,10 @@ test('keys and the server address come from the environment', () => {
     bugsnagKey: 'crash-key',
     hasIosMapsKey: true,
   });
+});
+
+test('the sandbox’s key stays out of the config, which Metro serves to anyone', () => {
+  expect(JSON.stringify(config)).not.toContain('SECRET');
 });
 
 test('no key is built in', () => {

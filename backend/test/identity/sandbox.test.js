@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Allowance } from '../../src/auth/rate-limits/allowances';
 import { Clock } from '../../src/common/clock';
 import {
   DeadlinesService,
@@ -11,7 +12,7 @@ import { startServer } from '../../src/server';
 import { Caller, ok } from '../support/caller';
 import { openSocket, TestSocket } from '../support/socket';
 import { onPostgres } from '../support/test-database';
-import { useServer } from '../support/test-server';
+import { TestServer, useServer } from '../support/test-server';
 
 const FOREIGN = 'https://elsewhere.test';
 const DEV_SERVER = 'http://localhost:8081';
@@ -131,22 +132,64 @@ describe('a sandbox open to a network', () => {
 
   const signIn = (path = '/sandbox/sign-in') =>
     server.nobody.post(path, { name: 'Ana' });
-  const withKey = (call) =>
-    call.set('X-Sandbox-Key', printed.mock.calls[0][0].split(' ').at(-1));
+  const printedKey = () => printed.mock.calls[0][0].split(' ').at(-1);
+  const withKey = (call, key = printedKey()) => call.set('X-Sandbox-Key', key);
 
   test('wants the key that it printed on its sandbox routes', async () => {
     expect((await signIn().expect(403)).body.code).toBe('sandbox_key_needed');
     await signIn().set('X-Sandbox-Key', 'wrong').expect(403);
     await signIn('/SANDBOX/sign-in/').expect(403);
-    await server.nobody.get('/sandbox/clock').expect(403);
+    const ana = new Caller(server, await ok(withKey(signIn())));
+    await ana.get('/sandbox/clock').expect(403);
     await withKey(signIn())
       .set({ Host: 'sandbox.test', Origin: 'https://sandbox.test' })
       .expect(200);
+  });
+
+  test('takes its key however it is typed, but only whole', async () => {
+    const key = printedKey();
+    expect(key).toMatch(/^([2-9A-HJKMNP-Z]{4}-){2}[2-9A-HJKMNP-Z]{4}$/);
+    for (const typed of [
+      key.toLowerCase(),
+      key.replaceAll('-', ''),
+      key.replaceAll('-', ' - '),
+    ])
+      await withKey(signIn(), typed).expect(200);
+    for (const typed of [key.slice(0, -1), `${key}2`, '-', ''])
+      await withKey(signIn(), typed).expect(403);
+  });
+
+  test('refuses to start with a key that an empty header would match', async () => {
+    const other = new TestServer();
+    await expect(other.start({ SANDBOX_KEY: '- -' })).rejects.toThrow(
+      'SANDBOX_KEY must be',
+    );
+    await other.stop();
   });
 
   test('wants none elsewhere, nor on the payout page', async () => {
     const owner = new Caller(server, await ok(withKey(signIn())));
     const { store } = await server.openStore({}, owner);
     expect(store.status).toBe('active');
+  });
+});
+
+describe('a sandbox that was given a key', () => {
+  beforeAll(() => jest.spyOn(console, 'log').mockImplementation());
+  const server = useServer({ SANDBOX_KEY: 'open sesame', RATE_LIMITS: 'on' });
+  afterAll(() => jest.restoreAllMocks());
+
+  test('counts wrong guesses against the rate limit', async () => {
+    const guess = (key) =>
+      server.nobody
+        .post('/sandbox/sign-in', { name: 'Ana' })
+        .set('X-Sandbox-Key', key);
+    await guess('OPEN-SESAME').expect(200);
+
+    // Two allowances' worth, in case a new minute begins on the way.
+    const statuses = new Set();
+    for (let tries = 0; tries <= 2 * Allowance.SIGN_IN.limit; tries += 1)
+      statuses.add((await guess(`guess ${tries}`)).status);
+    expect([...statuses]).toEqual([403, 429]);
   });
 });

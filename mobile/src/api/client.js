@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { apiUrl, sandboxKey } from '../config';
+import { apiUrl } from '../config';
 import { noteServerTime } from '../state/serverClock';
 import { endSession, useSession } from '../state/session';
 import { toast } from '../state/toasts';
@@ -9,11 +9,7 @@ const TIMEOUT_MS = 15_000;
 
 export const bearer = (token) => `Bearer ${token}`;
 
-const http = axios.create({
-  baseURL: apiUrl,
-  timeout: TIMEOUT_MS,
-  headers: sandboxKey ? { 'X-Sandbox-Key': sandboxKey } : {},
-});
+const http = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
 
 http.interceptors.request.use(
   (request) => {

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { apiUrl } from './apiUrl';
 
 export { apiUrl };
-export const { sandboxKey, bugsnagKey } = Constants.expoConfig.extra;
+export const { bugsnagKey } = Constants.expoConfig.extra;
 export const appVersion = Constants.expoConfig.version;
 export const appScheme = 'babygear';
 

@@ -14,11 +14,13 @@ class PhoneSocket extends WebSocket {
  * A test file that begins with the docblock `@backend empty` or `@backend demo` gets a
  * real server process, which trusts a local OpenID server in Google's place. The global
  * `market` holds the API fixtures for it, which run outside the simulated phone.
+ * With `@sandboxKey KEY`, the server wants that key.
  */
 module.exports = class BackendEnvironment extends PhoneEnvironment {
   constructor(config, context) {
     super(config, context);
     this.backend = context.docblockPragmas.backend;
+    this.sandboxKey = context.docblockPragmas.sandboxKey;
   }
 
   async setup() {
@@ -41,6 +43,7 @@ module.exports = class BackendEnvironment extends PhoneEnvironment {
         GOOGLE_ISSUER: this.google.issuer.url,
         GOOGLE_IOS_CLIENT_ID: 'ios-client',
         GOOGLE_ANDROID_CLIENT_ID: 'android-client',
+        SANDBOX_KEY: this.sandboxKey,
       },
     });
     this.global.market = new Marketplace(this.server.url);
