@@ -7,7 +7,7 @@ const ES_MODULE_PACKAGES = [
 
 // These touch nothing that differs between the phones, so one run is enough.
 const SAME_ON_BOTH =
-  '/(appConfig|calendar|days|lostAnswers|orderActions|rivalry|sandboxKey|savedData|session)\\.test\\.js$';
+  '/(appConfig|calendar|days|lostAnswers|orderActions|rivalry|sandboxKey|savedData|session|sweptPhotos)\\.test\\.js$';
 
 function phone(platform, skipped = []) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -149,12 +149,10 @@ export class ItemsService {
     if (refusal) throw invalid(refusal, 'gear_refused');
     const faults = listingFaults(item, dayIn(store.timeZone, this.clock.now()));
     if (Object.keys(faults).length > 0) throw invalid(faults);
-    await this.media.assertOwned(
-      tx,
-      store.ownerId,
-      item.photos.filter((url) => !current.photos.includes(url)),
-      { field: 'photos', visibility: Visibility.PUBLIC },
-    );
+    await this.media.assertOwned(tx, store.ownerId, item.photos, {
+      visibility: Visibility.PUBLIC,
+      attached: current.photos,
+    });
     return { ...changes, ...productKeys(item), status: listingStatus(item) };
   }
 }

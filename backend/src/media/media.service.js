@@ -24,6 +24,22 @@ const fileName = (id, size) => `${id}.${size}.jpg`;
 const idsIn = (urls) =>
   urls.map((url) => url?.match(PHOTO_URL)?.[1]).filter(Boolean);
 
+// One answer for both, as nobody may learn that another's private photo exists.
+function assertAllFound(found, wanted, { urls, field }) {
+  const missing = wanted.find(
+    (url) => !found.some(({ id }) => url === `/media/${id}`),
+  );
+  if (missing === undefined) return;
+  const photo =
+    urls.length > 1 ? `Photo ${urls.indexOf(missing) + 1}` : 'The photo';
+  throw invalid(
+    {
+      [field]: `${photo} has expired or is not your own upload, so it needs uploading again.`,
+    },
+    'photo_unavailable',
+  );
+}
+
 @Injectable()
 @Dependencies(Database, Clock, DeadlinesService, PHOTO_STORAGE)
 export class MediaService {
@@ -87,25 +103,35 @@ export class MediaService {
     return { bytes, isPublic };
   }
 
-  /** Refuses, under `field`, any address that is not this user's upload of that visibility. */
+  /**
+   * Refuses, under `field`, any address that is not this user's upload of that visibility,
+   * but for those that are `attached` already. Call it before every write that attaches
+   * photos: it also keeps them from the sweep.
+   */
   async assertOwned(
     db,
     userId,
     urls = [],
-    { field = 'photos', visibility } = {},
+    { field = 'photos', visibility, attached = [] } = {},
   ) {
-    if (urls.length === 0) return;
+    const added = urls.filter((url) => !attached.includes(url));
+    if (added.length === 0) return;
+    const areOwn = sql`id = ANY(${idsIn(added)}::uuid[]) AND "ownerId" = ${userId}`;
     const owned = await db.rows(sql`
-      SELECT visibility FROM media
-      WHERE id = ANY(${idsIn(urls)}::uuid[]) AND "ownerId" = ${userId}`);
-    if (owned.length < new Set(urls).size) {
-      throw invalid({ [field]: 'Use only photos that you uploaded yourself.' });
-    }
+      SELECT id, visibility, "unusedSince" FROM media WHERE ${areOwn}`);
+    assertAllFound(owned, added, { urls, field });
     if (visibility && owned.some((photo) => photo.visibility !== visibility)) {
       throw invalid({
         [field]: `Upload photos for this with visibility=${visibility}.`,
       });
     }
+
+    // Without a mark a photo is safe for a whole grace period. With one, either this
+    // update or the sweep's delete gets the row first, and the other leaves it out.
+    if (!owned.some((photo) => photo.unusedSince)) return;
+    const kept = await db.rows(sql`
+      UPDATE media SET "unusedSince" = NULL WHERE ${areOwn} RETURNING id`);
+    assertAllFound(kept, added, { urls, field });
   }
 
   /**
@@ -125,13 +151,18 @@ export class MediaService {
           WHERE s."ownerId" = m."ownerId" AND '/media/' || m.id = ANY(i.photos))`);
   }
 
-  /** Removes a user's photos, but for the addresses in `keep`. The files follow the commit. */
+  /** Removes a user's photos, but for the addresses in `keep`. */
   removeAllOf(db, ownerId, keep) {
+    return this.remove(
+      db,
+      sql`"ownerId" = ${ownerId} AND id <> ALL(${idsIn(keep)}::uuid[])`,
+    );
+  }
+
+  /** Removes the photos that meet an SQL condition. The files follow the commit. */
+  remove(db, condition) {
     return db.run(sql`
-      WITH removed AS (
-        DELETE FROM media
-        WHERE "ownerId" = ${ownerId} AND id <> ALL(${idsIn(keep)}::uuid[])
-        RETURNING id)
+      WITH removed AS (DELETE FROM media WHERE ${condition} RETURNING id)
       INSERT INTO deadlines (kind, "subjectId", "dueAt")
       SELECT ${REMOVE_FILES}, id, ${this.clock.now()} FROM removed
       ON CONFLICT DO NOTHING`);

@@ -9,6 +9,7 @@ export const Limits = {
   photoBytes: 30_000_000,
   photoPixels: 65_000_000,
   photosPerDay: 1000,
+  unusedPhotoDays: 30,
   sessionDays: 90,
 
   displayNameLength: 60,

@@ -40,7 +40,9 @@ export function dropMessage(clientId) {
   });
 }
 
-export const retryMessage = (clientId) => change(clientId, { refusal: null });
+/** Its photo goes up again, as the server removes uploads that stay unused for long. */
+export const retryMessage = (clientId) =>
+  change(clientId, { refusal: null, photoUrl: undefined });
 
 /** Only a fault of the message itself stops it; anything else is tried again. */
 export function noteFailure(clientId, { status, detail }) {

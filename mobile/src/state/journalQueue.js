@@ -42,8 +42,10 @@ export function writeEntry({ after, ...entry }) {
   syncJournal();
 }
 
+/** Its photos go up again, as the server removes uploads that stay unused for long. */
 export function retryEntry(id) {
-  change(id, { refusal: null });
+  const photos = find(id)?.photos.map(({ url: _url, ...held }) => held);
+  change(id, { refusal: null, photos });
   return syncJournal();
 }
 
