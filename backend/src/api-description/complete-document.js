@@ -4,10 +4,12 @@ import { Access } from '../common/http/route';
 import { MAX_KEY_LENGTH } from '../common/idempotency/idempotency.interceptor';
 import { Limits } from '../rules/limits';
 import { contentOf } from './answers';
+import { calendarSchemas } from './calendar-schemas';
 import { gearSchemas } from './gear-schemas';
 import { orderSchemas } from './order-schemas';
 import { peopleSchemas } from './people-schemas';
 import { object, text, whole } from './shapes';
+import { trialSchemas } from './trial-schemas';
 
 export const INTRODUCTION = `Find, book and lend baby gear.
 
@@ -77,9 +79,17 @@ function completeOperation(operation, method, path, schemas) {
 
 export function completeDocument(document) {
   const { components, paths } = document;
-  Object.assign(components.schemas, gearSchemas, orderSchemas, peopleSchemas, {
-    Problem,
-  });
+  Object.assign(
+    components.schemas,
+    gearSchemas,
+    calendarSchemas,
+    orderSchemas,
+    trialSchemas,
+    peopleSchemas,
+    {
+      Problem,
+    },
+  );
   components.responses = { Refusal };
   components.parameters = { IdempotencyKey };
   for (const [path, operations] of Object.entries(paths)) {

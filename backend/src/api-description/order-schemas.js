@@ -51,6 +51,8 @@ const purchase = {
     cents,
 };
 
+export const keepOffer = orNull(object({ ...purchase, 'blocked?': flag }));
+
 const summary = {
   'id customerId storeId paymentIntentId': id,
   itemIds: listOf(id),
@@ -169,7 +171,7 @@ export const orderSchemas = {
     'deliveryFeeCents overdueCents': cents,
     'minDays creditDays turnaroundDays': whole,
     'reserved passed': flag,
-    keep: orNull(object({ ...purchase, 'blocked?': flag })),
+    keep: keepOffer,
     kept: orNull(object({ ...purchase, at: instant })),
   }),
   OrderSummary: object(summary),
