@@ -24,6 +24,9 @@ model Store {
   createdAt        DateTime @db.Timestamptz
   earthPosition    Unsupported("cube")?
   area             Int
+  lowestDayCents   Int?
+  lowestWeekCents  Int?
+  lowestMonthCents Int?
 
   @@map("stores")
 }

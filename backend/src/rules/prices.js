@@ -7,31 +7,35 @@ const MONTH = 30;
 export const sum = (list, valueOf) =>
   list.reduce((total, entry) => total + valueOf(entry), 0);
 
+/** The mixes of 30-day months, weeks and single days that can be the cheapest cover of the days. */
+export function mixesFor(days) {
+  const mixes = [];
+  for (let months = 0; months <= Math.ceil(days / MONTH); months += 1) {
+    const rest = Math.max(0, days - months * MONTH);
+    // Cost is linear in whole weeks, so only the two ends can be cheapest.
+    mixes.push({ months, weeks: 0, days: rest });
+    const weeks = Math.floor(rest / WEEK);
+    if (weeks > 0) mixes.push({ months, weeks, days: rest % WEEK });
+    if (rest % WEEK > 0) mixes.push({ months, weeks: weeks + 1, days: 0 });
+  }
+  return mixes;
+}
+
 /**
  * The cheapest mix of 30-day, weekly and daily prices that covers the days.
  * The mix may cover more days than were asked for.
  */
-export function cheapestMix(prices, days) {
+export function cheapestMix(prices, dayCount) {
   const { pricePerDayCents, pricePerWeekCents, pricePerMonthCents } = prices;
-  const mostMonths = pricePerMonthCents ? Math.ceil(days / MONTH) : 0;
   let best = null;
-
-  for (let months = 0; months <= mostMonths; months += 1) {
-    const rest = Math.max(0, days - months * MONTH);
-    // Cost is linear in whole weeks, so only the two ends can be cheapest.
-    const weekCounts = pricePerWeekCents
-      ? [0, Math.floor(rest / WEEK), Math.ceil(rest / WEEK)]
-      : [0];
-    for (const weeks of weekCounts) {
-      const singleDays = Math.max(0, rest - weeks * WEEK);
-      const cents =
-        months * (pricePerMonthCents ?? 0) +
-        weeks * (pricePerWeekCents ?? 0) +
-        singleDays * pricePerDayCents;
-      if (!best || cents < best.cents) {
-        best = { months, weeks, days: singleDays, cents };
-      }
-    }
+  for (const { months, weeks, days } of mixesFor(dayCount)) {
+    if ((months && !pricePerMonthCents) || (weeks && !pricePerWeekCents))
+      continue;
+    const cents =
+      months * (pricePerMonthCents ?? 0) +
+      weeks * (pricePerWeekCents ?? 0) +
+      days * pricePerDayCents;
+    if (!best || cents < best.cents) best = { months, weeks, days, cents };
   }
   return best;
 }

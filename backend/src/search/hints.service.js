@@ -5,7 +5,7 @@ import { hasLaterOrder, nearestFreeRanges } from '../rules/availability';
 import { daysBetween } from '../rules/days';
 import { kmToStore } from '../rules/distance';
 import { Limits } from '../rules/limits';
-import { matchesQuery, nearestQuery } from './store-queries';
+import { findMatchIds, findNearest } from './queries/find-stores';
 
 const STORES_ASKED = 3;
 const ITEMS_ASKED = 10;
@@ -23,8 +23,10 @@ export class HintsService {
 
   async find(criteria) {
     const widest = { ...criteria, radiusKm: Limits.maxRadiusKm };
-    const onAnyDates = await this.db.rows(
-      nearestQuery({ ...widest, range: null }, STORES_ASKED),
+    const onAnyDates = await findNearest(
+      this.db,
+      { ...widest, range: null },
+      STORES_ASKED,
     );
     if (!criteria.range || onAnyDates.length === 0) {
       return { radiusKm: radiusTo(onAnyDates[0], criteria), range: null };
@@ -32,8 +34,9 @@ export class HintsService {
     const inReach = onAnyDates.filter(
       (store) => kmToStore(criteria.origin, store) <= criteria.radiusKm,
     );
+    const [nearest] = await findNearest(this.db, widest, 1);
     return {
-      radiusKm: radiusTo(await this.db.one(nearestQuery(widest, 1)), criteria),
+      radiusKm: radiusTo(nearest, criteria),
       range: await this.#otherDates(inReach, criteria),
     };
   }
@@ -44,15 +47,9 @@ export class HintsService {
     const undated = { ...criteria, range: null };
     const offers = [];
     for (const { id } of stores) {
-      const matches = await this.db.rows(
-        matchesQuery(undated, id, ITEMS_ASKED),
-      );
-      if (matches.length === 0) continue;
-      const { store, items } = await loadGear(
-        this.db,
-        matches.map((match) => match.id),
-        now,
-      );
+      const itemIds = await findMatchIds(this.db, undated, id, ITEMS_ASKED);
+      if (itemIds.length === 0) continue;
+      const { store, items } = await loadGear(this.db, itemIds, now);
       for (const item of items) {
         const free = nearestFreeRanges({ store, items: [item] }, range, now);
         offers.push(

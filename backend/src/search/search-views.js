@@ -1,20 +1,20 @@
 import { countDays } from '../rules/days';
 import { kmToStore } from '../rules/distance';
 import { rentFor, sum, withFee } from '../rules/prices';
+import { readTile } from './queries/tiles';
 
-const totalOf = (items, range) =>
-  range &&
-  withFee(sum(items, (item) => rentFor(item, countDays(range)))).totalCents;
+const totalOf = (items, days) =>
+  days && withFee(sum(items, (item) => rentFor(item, days))).totalCents;
 
 /** The cheapest item of each category asked for, and the categories that the store lacks. */
-function basketOf(items, { categories, range }) {
+function basketOf(items, categories, days) {
   const cheapestOf = (category) =>
     items.find((item) => item.category === category);
   const chosen = categories.map(cheapestOf).filter(Boolean);
   return {
     itemIds: chosen.map(({ id }) => id),
     pricePerDayCents: sum(chosen, (item) => item.pricePerDayCents),
-    totalCents: totalOf(chosen, range),
+    totalCents: totalOf(chosen, days),
     missing: categories.filter((category) => !cheapestOf(category)),
   };
 }
@@ -34,12 +34,14 @@ export const toPin = (
 
 export function toResult(store, criteria, viewerId) {
   const { origin, range, categories } = criteria;
+  const days = range && countDays(range);
+  const items = store.tiles.map(readTile);
   return {
     city: store.city,
     currency: store.currency,
     distanceKm: Math.round(kmToStore(origin, store) * 100) / 100,
     matchCount: store.matchCount,
-    items: store.items.map((item) => ({
+    items: items.map((item) => ({
       id: item.id,
       title: item.title,
       photoUrl: item.photoUrl,
@@ -47,10 +49,11 @@ export function toResult(store, criteria, viewerId) {
       brand: item.brand,
       model: item.model,
       pricePerDayCents: item.pricePerDayCents,
-      totalCents: totalOf([item], range),
+      totalCents: totalOf([item], days),
       keepable: item.keepable,
     })),
-    basket: categories.length > 1 ? basketOf(store.items, criteria) : undefined,
+    basket:
+      categories.length > 1 ? basketOf(items, categories, days) : undefined,
     // Last, because Node 20 is many times slower at an object that starts with a spread.
     ...toPin(store, viewerId),
   };

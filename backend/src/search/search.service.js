@@ -2,14 +2,22 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { readCursor, toPage } from '../common/paging';
-import { choice, decimal, flag, id, whole } from '../common/validation/fields';
+import {
+  choice,
+  decimal,
+  flag,
+  id,
+  text,
+  whole,
+} from '../common/validation/fields';
 import { Limits } from '../rules/limits';
 import { toCriteria } from './criteria';
 import { Extra } from './dto/search.dto';
 import { HintsService } from './hints.service';
+import { findNearest, findStores } from './queries/find-stores';
 import { toPin, toResult } from './search-views';
-import { nearestQuery, storesQuery } from './store-queries';
 
+const TIER = text({ max: 3, blank: true });
 const RANK = whole({
   min: Number.MIN_SAFE_INTEGER,
   max: Number.MAX_SAFE_INTEGER,
@@ -18,15 +26,16 @@ const CHORD = decimal({ min: 0, max: Limits.maxRadiusKm });
 
 function positionIn(cursor, sort) {
   if (!cursor) return { partial: false, after: null };
-  const [, partial, rank, chord, storeId] = readCursor(
+  const [, partial, tier, rank, chord, storeId] = readCursor(
     cursor,
     choice([sort]),
     flag,
+    TIER,
     RANK,
     CHORD,
     id,
   );
-  return { partial, after: { rank, chord, id: storeId } };
+  return { partial, after: { tier, rank, chord, id: storeId } };
 }
 
 @Injectable()
@@ -48,14 +57,21 @@ export class SearchService {
     const page = toPage(
       stores,
       limit,
-      (store) => [sort, store.partial, store.rank, store.chord, store.id],
+      ({ partial, tier, rank, chord, id: storeId }) => [
+        sort,
+        partial,
+        tier,
+        rank,
+        chord,
+        storeId,
+      ],
       (store) => toResult(store, criteria, viewerId),
     );
     if (cursor) return page;
 
     if (include.includes(Extra.PINS)) {
       const pinned = page.nextCursor
-        ? await this.db.rows(nearestQuery(criteria, Limits.mapPins))
+        ? await findNearest(this.db, criteria, Limits.mapPins)
         : stores;
       page.pins = pinned.map((store) => toPin(store, viewerId));
     }
@@ -68,8 +84,8 @@ export class SearchService {
   /** The stores that have every category asked for, and then those that have some. */
   async #stores(criteria, position) {
     const { partial, limit } = position;
-    const rows = await this.db.rows(storesQuery(criteria, position));
-    const stores = rows.map((row) => ({ partial, ...row }));
+    const stores = await findStores(this.db, criteria, position);
+    for (const store of stores) store.partial = partial;
     if (partial || criteria.categories.length < 2 || stores.length > limit)
       return stores;
     return [

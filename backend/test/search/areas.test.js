@@ -1,5 +1,7 @@
-import { sql } from '../../src/common/database/sql';
+import fc from 'fast-check';
+import { json, sql } from '../../src/common/database/sql';
 import { SearchSort } from '../../src/rules/enums';
+import { areasAround } from '../../src/search/queries/areas';
 import { ok } from '../support/caller';
 import { BERLIN } from '../support/marketplace';
 import { useServer } from '../support/test-server';
@@ -46,4 +48,40 @@ describe.each(Object.values(SearchSort))('a search by %s', (sort) => {
       provider.store.id,
     ]);
   });
+});
+
+test('the areas around a search hold every store in its circle, once', async () => {
+  const near = (centre, reach) =>
+    fc
+      .noBias(fc.integer({ min: -1e6, max: 1e6 }))
+      .map((n) => centre + (reach * n) / 1e6);
+  const circles = fc.sample(
+    fc.record({
+      origin: fc.record({
+        lat: fc.oneof(near(0, 90), near(89, 1), near(-89, 1)),
+        lng: fc.oneof(near(0, 180), near(179.5, 0.5), near(-179.5, 0.5)),
+      }),
+      radiusKm: near(25.5, 24.5),
+      bearing: near(180, 180),
+    }),
+    { seed: 8, numRuns: 3000 },
+  );
+  // The database places a store on the rim of each circle, and numbers its area.
+  const rim = await server.db.rows(sql`
+    SELECT round(north * 10) * 10000 + round((east - 360 * floor((east + 180) / 360)) * 10) AS area
+    FROM ROWS FROM (jsonb_to_recordset(${json(circles)}) AS (origin jsonb, "radiusKm" float8, bearing float8))
+        WITH ORDINALITY AS circle,
+      LATERAL (SELECT (origin->'lat')::float8 AS lat, degrees("radiusKm" / 6371) AS angle) AS start,
+      asind(sind(lat) * cosd(angle) + cosd(lat) * sind(angle) * cosd(bearing)) AS north,
+      LATERAL (SELECT (origin->'lng')::float8 + atan2d(
+        sind(bearing) * sind(angle) * cosd(lat), cosd(angle) - sind(lat) * sind(north)) AS east) AS place
+    ORDER BY ordinality`);
+
+  const runsHolding = circles.map(
+    (circle, index) =>
+      areasAround(circle).filter(
+        ([first, last]) => first <= rim[index].area && rim[index].area <= last,
+      ).length,
+  );
+  expect(new Set(runsHolding)).toEqual(new Set([1]));
 });

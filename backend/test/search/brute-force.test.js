@@ -1,8 +1,12 @@
 import fc from 'fast-check';
+import { parseInput } from '../../src/common/validation/parse-input';
 import { hasLaterOrder, obstaclesTo } from '../../src/rules/availability';
 import { addDays, countDays } from '../../src/rules/days';
-import { distanceKm } from '../../src/rules/distance';
+import { kmToStore } from '../../src/rules/distance';
 import { priceBasket, rentFor, sum } from '../../src/rules/prices';
+import { toCriteria } from '../../src/search/criteria';
+import { SearchQuery } from '../../src/search/dto/search.dto';
+import { sweepStores, walkStores } from '../../src/search/queries/by-store';
 import { ok } from '../support/caller';
 import { useServer } from '../support/test-server';
 import {
@@ -85,7 +89,18 @@ function isMatch(item, store, km, search) {
   );
 }
 
-function sortKey(store, items, km, { categories, range, sort }) {
+/** Prices in the nearest store's currency come first, then each other currency by its code. */
+function currencyRank({ currency }, origin) {
+  const [nearest] = stores
+    .filter(({ status }) => status === 'active')
+    .sort(
+      (a, b) =>
+        kmToStore(origin, a) - kmToStore(origin, b) || (a.id < b.id ? -1 : 1),
+    );
+  return currency === nearest.currency ? 0 : Number.parseInt(currency, 36);
+}
+
+function sortKey(store, items, km, { origin, categories, range, sort }) {
   const rent = (item) =>
     range ? rentFor(item, countDays(range)) : item.pricePerDayCents;
   const groups =
@@ -97,7 +112,10 @@ function sortKey(store, items, km, { categories, range, sort }) {
   const offered = groups.filter((group) => group.length > 0);
   const ranks = {
     distance: [],
-    price: [sum(offered, (group) => Math.min(...group.map(rent)))],
+    price: [
+      currencyRank(store, origin),
+      sum(offered, (group) => Math.min(...group.map(rent))),
+    ],
     rating: [-store.ratingAvg, -store.ratingCount],
   };
   return [
@@ -113,10 +131,7 @@ const compareKeys = (a, b) =>
 function bruteForce(search) {
   const found = new Map();
   for (const store of stores) {
-    const km = distanceKm(search.origin, {
-      lat: store.publicLat,
-      lng: store.publicLng,
-    });
+    const km = kmToStore(search.origin, store);
     const items = store.items.filter(
       (item) =>
         store.status === 'active' &&
@@ -136,14 +151,16 @@ function bruteForce(search) {
   return found;
 }
 
-async function everyPage({ origin, range, categories, tags, ...rest }) {
-  const query = {
-    ...origin,
-    ...range,
-    ...rest,
-    categories: categories.join(),
-    tags: tags?.join(),
-  };
+const queryOf = ({ origin, range, categories, tags, ...rest }) => ({
+  ...origin,
+  ...range,
+  ...rest,
+  categories: categories.join() || undefined,
+  tags: tags?.join(),
+});
+
+async function everyPage(search) {
+  const query = queryOf(search);
   const results = [];
   let cursor;
   do {
@@ -176,4 +193,30 @@ test('search finds, prices, orders and pages exactly what a brute-force filter d
     { seed: 6, numRuns: 150, endOnFailure: true },
   );
   expect(storesCompared).toBeGreaterThan(1000);
+}, 120_000);
+
+// The route sweeps only where hundreds of stores have nothing to offer.
+test('a sweep finds the same stores as a walk, in the same order', async () => {
+  let storesCompared = 0;
+  await fc.assert(
+    fc.asyncProperty(
+      arbitrarySearch.filter(({ sort }) => sort !== 'price'),
+      fc.constantFrom(false, true, undefined),
+      async (search, partial) => {
+        const query = parseInput(SearchQuery, queryOf(search));
+        const criteria = toCriteria(query, new Date(NOW));
+        const find = (finder, after) =>
+          server.db.rows(finder(criteria, { partial, after }, 30));
+
+        const walked = await find(walkStores);
+        expect(await find(sweepStores)).toEqual(walked);
+        expect(await find(sweepStores, walked[2])).toEqual(
+          await find(walkStores, walked[2]),
+        );
+        storesCompared += walked.length;
+      },
+    ),
+    { seed: 7, numRuns: 60, endOnFailure: true },
+  );
+  expect(storesCompared).toBeGreaterThan(300);
 }, 120_000);

@@ -69,6 +69,7 @@ function arbitraryStore(today) {
     northKm: between(-3, 3).map((steps) => steps * 7),
     eastKm: between(-3, 3).map((steps) => steps * 7),
     status: rarely(fc.constantFrom('draft', 'paused', 'deleted'), 'active'),
+    currency: rarely(fc.constantFrom('CHF', 'PLN'), 'EUR'),
     noticeDays: rarely(between(1, 14), 0),
     deliveryRadiusKm: between(1, 30),
     away: rarely(fc.array(span, { minLength: 1, maxLength: 2 }), []),
@@ -122,7 +123,9 @@ const without = (key, { [key]: _, ...rest }) => rest;
 export async function saveStores(tx, stores) {
   // No owners or orders stand behind these rows, so their references go unchecked.
   await tx.run(sql`SET LOCAL session_replication_role = replica`);
-  await tx.run(sql`ALTER TABLE items ENABLE ALWAYS TRIGGER listed`);
+  await tx.run(
+    sql`ALTER TABLE items ENABLE ALWAYS TRIGGER listed, ENABLE ALWAYS TRIGGER priced`,
+  );
   const createdAt = new Date().toISOString();
   function insert(table, rows) {
     const columns = raw(
@@ -133,8 +136,8 @@ export async function saveStores(tx, stores) {
     return tx.run(sql`INSERT INTO ${raw(table)} (${columns})
       SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${json(rows)})`);
   }
-  const items = stores.flatMap(({ id, items: own }) =>
-    own.map((item) => ({ ...item, storeId: id })),
+  const items = stores.flatMap(({ id, currency, items: own }) =>
+    own.map((item) => ({ ...item, storeId: id, currency })),
   );
 
   await insert(
@@ -146,7 +149,6 @@ export async function saveStores(tx, stores) {
       address: 'Street',
       city: 'Town',
       country: 'DE',
-      currency: 'EUR',
       createdAt,
     })),
   );
@@ -156,7 +158,6 @@ export async function saveStores(tx, stores) {
       ...without('blocks', item),
       title: 'Gear',
       photos: ['/media/cover'],
-      currency: 'EUR',
       createdAt,
     })),
   );

@@ -1,4 +1,5 @@
 import { ok } from '../support/caller';
+import { YEAR } from '../support/future-year';
 import { BERLIN } from '../support/marketplace';
 import { useServer } from '../support/test-server';
 
@@ -219,10 +220,10 @@ test.each([
   ['sort', { sort: 'luck' }],
   ['cursor', { cursor: 'nonsense' }],
   ['q', { q: 'a\0b' }],
-  ['end', { start: '2099-05-01' }],
-  ['end', { start: '2099-05-03', end: '2099-05-01' }],
-  ['end', { start: '2099-05-01', end: '2101-05-01' }],
-  ['start', { start: '2099-02-30', end: '2099-03-01' }],
+  ['end', { start: `${YEAR}-05-01` }],
+  ['end', { start: `${YEAR}-05-03`, end: `${YEAR}-05-01` }],
+  ['end', { start: `${YEAR}-05-01`, end: `${YEAR + 2}-05-01` }],
+  ['start', { start: `${YEAR}-02-30`, end: `${YEAR}-03-01` }],
   ['maxPrice', { minPrice: 500, maxPrice: 100 }],
 ])('a bad %s is named: %j', async (field, query) => {
   const { status, body } = await server.nobody.get('/stores', {
