@@ -1,4 +1,5 @@
 import { ok } from '../backend/test/support/caller';
+import { YEAR } from '../backend/test/support/future-year';
 import { useMarketplace } from './support';
 import { dayName, pay, tapDays } from './support/calendar';
 
@@ -9,15 +10,15 @@ const market = useMarketplace({
 });
 
 const june = (first, last) => ({
-  start: `2031-06-${first}`,
-  end: `2031-06-${last}`,
+  start: `${YEAR}-06-${first}`,
+  end: `${YEAR}-06-${last}`,
 });
 
 let provider;
 let customer;
 
 // Monday noon in Berlin; already Tuesday on Kiritimati.
-beforeAll(() => market.moveClockTo('2031-06-02T10:30:00Z'));
+beforeAll(() => market.moveClockTo(`${YEAR}-06-02T10:30:00Z`));
 
 beforeEach(async () => {
   provider = await market.openStore();
@@ -157,19 +158,19 @@ describe('the calendar', () => {
     const seat = await market.listItem(provider, {
       title: 'Car seat',
       category: 'car_seat',
-      expiresOn: '2031-06-20',
+      expiresOn: `${YEAR}-06-20`,
       noCrashConfirmed: true,
     });
     const app = await openItem(seat);
     await tapDays(app, '18 June', '21 June');
-    await app.see('Car seat expires on 20 Jun 2031');
+    await app.see(`Car seat expires on 20 Jun ${YEAR}`);
   });
 
   test('opens on the given dates, explains the weekly price and offers days that cost nothing', async () => {
     const item = await market.listItem(provider, { pricePerWeekCents: 2500 });
-    const app = await openItem(item, '?start=2031-08-04&end=2031-08-09');
+    const app = await openItem(item, `?start=${YEAR}-08-04&end=${YEAR}-08-09`);
     for (const text of [
-      'August 2031',
+      `August ${YEAR}`,
       'Priced as 1 week',
       'You save €5.00',
       '7 days cost the same',
@@ -191,7 +192,7 @@ test.each([
     provider = await market.openStore(place);
     const app = await openItem(
       await market.listItem(provider, { pricePerDayCents }),
-      '?start=2031-06-10&end=2031-06-12',
+      `?start=${YEAR}-06-10&end=${YEAR}-06-12`,
     );
     await app.see(shown);
     await app.tap('Book');
@@ -221,7 +222,7 @@ test("a basket takes the store's other free gear, on one calendar, in one order"
   );
   await bookedByAnother(bath, june(20, 21));
 
-  const app = await openItem(cot, '?start=2031-06-10&end=2031-06-12');
+  const app = await openItem(cot, `?start=${YEAR}-06-10&end=${YEAR}-06-12`);
   await app.see('Also free 10–12 Jun');
   expect(await app.text('Stair gate').count()).toBe(0);
   await app.tap('Add Baby bath to the basket');

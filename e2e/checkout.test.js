@@ -1,18 +1,19 @@
 import { ok } from '../backend/test/support/caller';
+import { YEAR } from '../backend/test/support/future-year';
 import { useMarketplace } from './support';
 import { pay } from './support/calendar';
 
 const market = useMarketplace({ demo: false });
 
 const june = (first, last) => ({
-  start: `2031-06-${first}`,
-  end: `2031-06-${last}`,
+  start: `${YEAR}-06-${first}`,
+  end: `${YEAR}-06-${last}`,
 });
 
 let provider;
 let customer;
 
-beforeAll(() => market.moveClockTo('2031-06-02T10:30:00Z'));
+beforeAll(() => market.moveClockTo(`${YEAR}-06-02T10:30:00Z`));
 
 beforeEach(async () => {
   provider = await market.openStore();

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { ok } from '../backend/test/support/caller';
+import { YEAR } from '../backend/test/support/future-year';
 import { useMarketplace } from './support';
 import { dayName, tapDays } from './support/calendar';
 import {
@@ -12,14 +13,14 @@ import {
 const market = useMarketplace({ demo: false });
 
 const june = (first, last) => ({
-  start: `2031-06-${first}`,
-  end: `2031-06-${last}`,
+  start: `${YEAR}-06-${first}`,
+  end: `${YEAR}-06-${last}`,
 });
 
 const reread = ({ customer, order }) => ok(customer.get(`/orders/${order.id}`));
 
 // Orders count their days from this Monday.
-beforeAll(() => market.moveClockTo('2031-06-02T10:30:00Z'));
+beforeAll(() => market.moveClockTo(`${YEAR}-06-02T10:30:00Z`));
 
 describe('changing dates', () => {
   test('an extension shows its price first and is charged once approved', async () => {
@@ -107,9 +108,9 @@ test('an accepted order goes into a calendar', async () => {
     family.page.waitForEvent('download'),
     family.tap('Add to calendar'),
   ]);
-  expect(download.suggestedFilename()).toBe('rental-2031-06-10.ics');
+  expect(download.suggestedFilename()).toBe(`rental-${YEAR}-06-10.ics`);
   expect(await readFile(await download.path(), 'utf8')).toContain(
-    'DTSTART:20310610T070000Z',
+    `DTSTART:${YEAR}0610T070000Z`,
   );
 });
 

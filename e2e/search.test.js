@@ -1,3 +1,4 @@
+import { YEAR } from '../backend/test/support/future-year';
 import { useMarketplace } from './support';
 import { tapDays } from './support/calendar';
 
@@ -25,7 +26,7 @@ let near;
 let far;
 
 beforeAll(async () => {
-  await market.moveClockTo('2031-06-02T10:30:00Z');
+  await market.moveClockTo(`${YEAR}-06-02T10:30:00Z`);
   near = await market.openStore({
     name: 'Isar Cots',
     depositPolicy: 'Small marks are fine.',
@@ -176,7 +177,7 @@ test('a pin opens its store, whose gear leads on', async () => {
 });
 
 test('a store’s link opens it for the dates, and marks what is taken', async () => {
-  const range = { start: '2031-07-01', end: '2031-07-03' };
+  const range = { start: `${YEAR}-07-01`, end: `${YEAR}-07-03` };
   const [stroller] = (await far.get('/me/items')).body.results;
   await market.act(
     far,

@@ -2,6 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 import { orderAfter, requestedOrder } from '../../e2e/support/order-scenes';
+import { YEAR } from '../../backend/test/support/future-year';
 import { socket } from '../src/api/socket';
 import { formatDayLong } from '../src/utils/days';
 import { setOnline } from './support/device';
@@ -36,7 +37,7 @@ const openOrder = (caller, order) =>
 const statusOf = async (caller, order) =>
   (await caller.get(`/orders/${order.id}`)).body.status;
 
-beforeAll(() => market.moveClockTo('2031-06-02T10:30:00Z'));
+beforeAll(() => market.moveClockTo(`${YEAR}-06-02T10:30:00Z`));
 
 test('acceptance check 1: Google sign-in and onboarding lead to an empty map that says so', async () => {
   globalThis.fetch = outside.fetch;

@@ -1,5 +1,7 @@
 import { sql } from '../../src/common/database/sql';
+import { addDays } from '../../src/rules/days';
 import { ok } from '../support/caller';
+import { YEAR } from '../support/future-year';
 import { useServer } from '../support/test-server';
 
 const server = useServer();
@@ -8,7 +10,7 @@ const NOTHING = { chargedCents: 0, refundedCents: 0, heldCents: 0 };
 let provider;
 let customer;
 
-beforeAll(() => server.moveClockTo('2031-06-02T10:00:00Z'));
+beforeAll(() => server.moveClockTo(`${YEAR}-06-02T10:00:00Z`));
 
 beforeEach(async () => {
   provider = await server.openStore();
@@ -27,32 +29,40 @@ describe('a bad range', () => {
   test.each([
     [
       'an impossible date',
-      { start: '2031-06-31', end: '2031-07-02' },
+      { start: `${YEAR}-06-31`, end: `${YEAR}-07-02` },
       'start',
       /real date/,
     ],
     [
       'a reversed range',
-      { start: '2031-06-12', end: '2031-06-10' },
+      { start: `${YEAR}-06-12`, end: `${YEAR}-06-10` },
       'end',
       /before the first/,
     ],
     [
       'a range in the past',
-      { start: '2031-06-01', end: '2031-06-04' },
+      { start: `${YEAR}-06-01`, end: `${YEAR}-06-04` },
       'start',
       /has passed/,
     ],
-    ['366 days', { start: '2031-07-01', end: '2032-06-30' }, 'end', /365 days/],
+    [
+      '366 days',
+      { start: `${YEAR}-07-01`, end: addDays(`${YEAR}-07-01`, 365) },
+      'end',
+      /365 days/,
+    ],
     [
       '541 days ahead',
-      { start: '2032-11-24', end: '2032-11-26' },
+      {
+        start: addDays(`${YEAR}-06-02`, 541),
+        end: addDays(`${YEAR}-06-02`, 543),
+      },
       'start',
       /540 days/,
     ],
     [
       'fewer days than the minimum',
-      { start: '2031-06-10', end: '2031-06-10' },
+      { start: `${YEAR}-06-10`, end: `${YEAR}-06-10` },
       'end',
       /minimum rental is 2 days/,
     ],
@@ -109,16 +119,16 @@ describe('a bad range', () => {
   test('taken days are named with their item, and free ones offered', async () => {
     const cot = await server.listItem(provider);
     const bath = await server.listItem(provider, { title: 'Baby bath' });
-    await accepted(bath, { start: '2031-06-10', end: '2031-06-12' });
+    await accepted(bath, { start: `${YEAR}-06-10`, end: `${YEAR}-06-12` });
     const { status, body } = await customer.post('/orders/quote', {
       itemIds: [cot.id, bath.id],
-      start: '2031-06-12',
-      end: '2031-06-14',
+      start: `${YEAR}-06-12`,
+      end: `${YEAR}-06-14`,
     });
     expect([status, body.detail]).toEqual([409, 'Baby bath is booked 12 Jun.']);
     expect(body.alternatives).toEqual([
-      { start: '2031-06-13', end: '2031-06-15' },
-      { start: '2031-06-07', end: '2031-06-09' },
+      { start: `${YEAR}-06-13`, end: `${YEAR}-06-15` },
+      { start: `${YEAR}-06-07`, end: `${YEAR}-06-09` },
     ]);
   });
 });

@@ -1,4 +1,5 @@
 import { ok } from '../support/caller';
+import { YEAR } from '../support/future-year';
 import { useServer } from '../support/test-server';
 
 const server = useServer();
@@ -7,7 +8,7 @@ const NOTHING = { chargedCents: 0, refundedCents: 0, heldCents: 0 };
 let provider;
 let customer;
 
-beforeAll(() => server.moveClockTo('2031-06-02T10:00:00Z'));
+beforeAll(() => server.moveClockTo(`${YEAR}-06-02T10:00:00Z`));
 
 beforeEach(async () => {
   provider = await server.openStore();
@@ -35,7 +36,7 @@ describe('the calendar', () => {
       server.nobody.get(`/items/${item.id}/availability`),
     );
     expect(calendar).toMatchObject({
-      today: '2031-06-02',
+      today: `${YEAR}-06-02`,
       minDays: 2,
       timeZone: 'Europe/Berlin',
     });
@@ -76,8 +77,8 @@ describe('blocks', () => {
       ({ kind, start, end }) => `${kind} ${start.slice(8)}-${end.slice(8)}`,
     );
   const june = (first, last) => ({
-    start: `2031-06-${first}`,
-    end: `2031-06-${last}`,
+    start: `${YEAR}-06-${first}`,
+    end: `${YEAR}-06-${last}`,
   });
 
   test('join their neighbours, and any part can be opened again', async () => {
@@ -132,7 +133,7 @@ describe('blocks', () => {
     for (const range of [
       june(12, 10),
       june('01', 10),
-      { start: '2031-06-10', end: '2040-01-01' },
+      { start: `${YEAR}-06-10`, end: `${YEAR + 9}-01-01` },
     ]) {
       expect((await provider.post(`/items/${id}/block`, range)).status).toBe(
         400,
@@ -146,16 +147,16 @@ describe('the calendar file', () => {
 
   test('holds the handover in store time, the last day and the address', async () => {
     const order = await accepted(await server.listItem(provider), {
-      start: '2031-06-10',
-      end: '2031-06-12',
+      start: `${YEAR}-06-10`,
+      end: `${YEAR}-06-12`,
     });
     const answer = await customer.get(`/orders/${order.id}/calendar.ics`);
     expect(answer.type).toBe('text/calendar');
     expect(unfold(answer)).toEqual(
       expect.arrayContaining([
         'SUMMARY:Pick up: Travel cot',
-        'DTSTART:20310610T070000Z',
-        'DTSTART;VALUE=DATE:20310612',
+        `DTSTART:${YEAR}0610T070000Z`,
+        `DTSTART;VALUE=DATE:${YEAR}0612`,
         'LOCATION:Example Street 1',
       ]),
     );

@@ -2,11 +2,12 @@ import fc from 'fast-check';
 import { rangeObstacle } from '../../../mobile/src/components/calendar/rangeRules';
 import { addDays } from '../../src/rules/days';
 import { ok } from '../support/caller';
+import { YEAR } from '../support/future-year';
 import { useServer } from '../support/test-server';
 import { DayByDayModel } from './day-by-day-model';
 
 const server = useServer();
-const TODAY = '2031-03-20';
+const TODAY = `${YEAR}-03-20`;
 const dates = ([first, last]) => ({
   start: addDays(TODAY, first),
   end: addDays(TODAY, last),

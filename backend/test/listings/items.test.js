@@ -1,4 +1,5 @@
 import { ok } from '../support/caller';
+import { YEAR } from '../support/future-year';
 import { useServer } from '../support/test-server';
 
 const server = useServer();
@@ -53,7 +54,7 @@ test.each([
     'expiresOn',
     { category: 'car_seat', noCrashConfirmed: true, expiresOn: '2020-01-01' },
   ],
-  ['noCrashConfirmed', { category: 'car_seat', expiresOn: '2090-01-01' }],
+  ['noCrashConfirmed', { category: 'car_seat', expiresOn: `${YEAR}-01-01` }],
   ['description', { description: 'Comes with a Crib-Bumper.' }],
 ])('a bad %s is named and nothing is saved', async (field, fields) => {
   const { body } = await list(fields).expect(400);
