@@ -2,12 +2,13 @@ import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { serverNow } from '../state/serverClock';
 import { wallClock } from './wallClock';
 
 // A day is a `YYYY-MM-DD` string. UTCDate keeps the phone's zone out of every step.
 const toDate = (day) => new UTCDate(day);
-const toDay = (date) => format(date, 'yyyy-MM-dd');
+const toDay = (date) => formatISO(date, { representation: 'date' });
 
 export const formatDay = (day) => format(toDate(day), 'EEE d MMM');
 export const formatDate = (day) => format(toDate(day), 'd MMM yyyy');

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useDeferredValue, useOptimistic } from 'react';
 import { RangeCalendar } from '../calendar/RangeCalendar';
 import { QueryBoundary } from '../layout';
 import { Skeleton } from '../ui';
@@ -7,15 +7,21 @@ import { QuoteSummary } from './QuoteSummary';
 function Dates({ calendar, rental, onChange }) {
   'use memo';
   const quote = useDeferredValue(rental.isQuoted ? rental.quote : null);
+  const [range, showRange] = useOptimistic(rental.range);
+
+  // The calendar paints a tap at once, and the screen around it follows.
+  function change(next) {
+    startTransition(() => {
+      showRange(next);
+      onChange(next);
+    });
+  }
+
   return (
     <>
-      <RangeCalendar
-        availability={calendar}
-        value={rental.range}
-        onChange={onChange}
-      />
+      <RangeCalendar availability={calendar} value={range} onChange={change} />
       {quote && (
-        <QuoteSummary quote={quote} calendar={calendar} onChoose={onChange} />
+        <QuoteSummary quote={quote} calendar={calendar} onChoose={change} />
       )}
     </>
   );

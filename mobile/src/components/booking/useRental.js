@@ -2,16 +2,22 @@ import { useAvailability } from '../../api/availability';
 import { refusalOf, useQuote } from '../../api/checkout';
 import { rangeObstacle, rangeOfLength } from '../calendar/rangeRules';
 
-/** The calendar of some items, and their quote. A first day alone stands for the shortest rental from it. */
+/** The days that a range stands for, unless the calendar rules them out. A first day alone stands for the shortest rental from it. */
+export function freeDays(calendar, range) {
+  if (!calendar) return range?.end ? range : null;
+  if (!range) return null;
+  const days = range.end ? range : rangeOfLength(range.start, calendar.minDays);
+  return rangeObstacle(calendar, days) ? null : days;
+}
+
+/** The calendar of some items, and their quote. */
 export function useRental(itemIds, range, { enabled = true } = {}) {
   const availability = useAvailability(itemIds, { enabled });
   const calendar = availability.data;
   const isWhole = Boolean(range?.end);
-  const days = isWhole
-    ? range
-    : range && calendar && rangeOfLength(range.start, calendar.minDays);
-  const clashes = Boolean(days && calendar && rangeObstacle(calendar, days));
-  const isQuoted = enabled && Boolean(days) && !clashes;
+  const days = freeDays(calendar, range);
+  const clashes = Boolean(range && calendar && !days);
+  const isQuoted = enabled && Boolean(days);
   const quote = useQuote({ itemIds, ...days }, { enabled: isQuoted });
   const isRefused = clashes || (isQuoted && Boolean(refusalOf(quote)));
 

@@ -6,58 +6,60 @@ import { Tappable, Text } from '../ui';
 /** Holds a function that never changes, so that a tap redraws only the days it affects. */
 export const DayPressContext = createContext(null);
 
-export function DayCell({ marking }) {
+/** Each day's mark, by day. It goes past the library's grid, which a tap then leaves alone. */
+export const MarksContext = createContext(null);
+
+/** Reads its own mark, so that a change of look does not redraw the button around it. */
+function Face({ day }) {
   'use memo';
   const styles = useStyles();
   const { tones } = useTheme();
-  const press = useContext(DayPressContext);
-  const {
-    day,
-    label,
-    today,
-    past,
-    taken,
-    dimmed,
-    offered,
-    selected,
-    tone,
-    opens,
-    closes,
-  } = marking;
+  const { today, past, taken, dimmed, offered, selected, tone, opens, closes } =
+    useContext(MarksContext)[day];
   const filled = selected && !taken;
 
   return (
+    <View
+      style={[
+        styles.band,
+        tone && { backgroundColor: tones[tone].wash },
+        offered && !selected && styles.offered,
+        selected && (taken ? styles.clash : styles.selected),
+        opens && styles.opens,
+        closes && styles.closes,
+      ]}
+    >
+      <Text
+        maxFontSizeMultiplier={1.5}
+        style={[
+          styles.number,
+          tone && { color: tones[tone].text },
+          dimmed && !selected && !taken && !tone && styles.dimmed,
+          past && !selected && styles.past,
+          taken && styles.taken,
+          filled && styles.onBand,
+        ]}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      {today && <View style={[styles.today, filled && styles.todayOnBand]} />}
+    </View>
+  );
+}
+
+export function DayCell({ marking: { day, name } }) {
+  'use memo';
+  const styles = useStyles();
+  const press = useContext(DayPressContext);
+  const { remarks, past } = useContext(MarksContext)[day];
+  return (
     <Tappable
-      label={label}
+      label={remarks ? `${name}, ${remarks}` : name}
       disabled={past}
       onPress={() => press(day)}
       style={styles.cell}
     >
-      <View
-        style={[
-          styles.band,
-          tone && { backgroundColor: tones[tone].wash },
-          offered && !selected && styles.offered,
-          selected && (taken ? styles.clash : styles.selected),
-          opens && styles.opens,
-          closes && styles.closes,
-        ]}
-      >
-        <Text
-          maxFontSizeMultiplier={1.5}
-          style={[
-            styles.number,
-            tone && { color: tones[tone].text },
-            dimmed && !selected && !taken && !tone && styles.dimmed,
-            past && !selected && styles.past,
-            taken && styles.taken,
-            filled && styles.onBand,
-          ]}
-        >
-          {Number(day.slice(8))}
-        </Text>
-        {today && <View style={[styles.today, filled && styles.todayOnBand]} />}
-      </View>
+      <Face day={day} />
     </Tappable>
   );
 }

@@ -1,16 +1,12 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { makeStyles } from '../../theme';
+import { formatDayLong } from '../../utils/days';
 import { IconButton, Stack, Text } from '../ui';
-import { DayCell, DayPressContext } from './DayCell';
-import {
-  daysOf,
-  firstDayOf,
-  monthTitle,
-  nextMonth,
-  previousMonth,
-} from './months';
+import { DayCell, DayPressContext, MarksContext } from './DayCell';
+import { daysOf, monthTitle, nextMonth, previousMonth } from './months';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONDAY = 1;
@@ -36,63 +32,68 @@ function Weekdays() {
   );
 }
 
-/** One month. Each day travels as a string in its mark, never as the library's local date. */
-export function MonthGrid({
-  month,
-  firstMonth,
-  lastMonth,
-  onMonthChange,
-  markOf,
-  onDayPress,
-}) {
+function Heading({ month, firstMonth, lastMonth, onMonthChange }) {
   'use memo';
   const styles = useStyles();
-  const latestPress = useRef(onDayPress);
-  useLayoutEffect(() => {
-    latestPress.current = onDayPress;
-  });
-  const press = useCallback((day) => latestPress.current(day), []);
+  return (
+    <Stack row gap={0}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous month"
+        color="accent"
+        disabled={month <= firstMonth}
+        onPress={() => onMonthChange(previousMonth(month))}
+      />
+      <Text
+        variant="strong"
+        align="center"
+        aria-live="polite"
+        style={styles.fill}
+      >
+        {monthTitle(month)}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        color="accent"
+        disabled={month >= lastMonth}
+        onPress={() => onMonthChange(nextMonth(month))}
+      />
+    </Stack>
+  );
+}
+
+const byDay = (days, valueOf) =>
+  Object.fromEntries(days.map((day) => [day, valueOf(day)]));
+
+/** Each day travels as a string, never as the library's local date. */
+const Weeks = memo(function Weeks({ days }) {
+  const styles = useStyles();
+  return (
+    <Calendar
+      current={days[0]}
+      firstDay={MONDAY}
+      hideExtraDays
+      customHeader={Weekdays}
+      dayComponent={DayCell}
+      markedDates={byDay(days, (day) => ({ day, name: formatDayLong(day) }))}
+      theme={BARE_THEME}
+      style={styles.grid}
+    />
+  );
+});
+
+export function MonthGrid({ month, markOf, onDayPress, ...paging }) {
+  const days = useMemo(() => daysOf(month), [month]);
+  const press = useStableHandler(onDayPress);
 
   return (
     <View>
-      <Stack row gap={0}>
-        <IconButton
-          icon="chevron-back"
-          label="Previous month"
-          color="accent"
-          disabled={month <= firstMonth}
-          onPress={() => onMonthChange(previousMonth(month))}
-        />
-        <Text
-          variant="strong"
-          align="center"
-          aria-live="polite"
-          style={styles.fill}
-        >
-          {monthTitle(month)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Next month"
-          color="accent"
-          disabled={month >= lastMonth}
-          onPress={() => onMonthChange(nextMonth(month))}
-        />
-      </Stack>
+      <Heading month={month} {...paging} />
       <DayPressContext value={press}>
-        <Calendar
-          key={month}
-          current={firstDayOf(month)}
-          firstDay={MONDAY}
-          hideExtraDays
-          customHeader={Weekdays}
-          dayComponent={DayCell}
-          markedDates={Object.fromEntries(
-            daysOf(month).map((day) => [day, markOf(day)]),
-          )}
-          theme={BARE_THEME}
-          style={styles.grid}
-        />
+        <MarksContext value={byDay(days, markOf)}>
+          <Weeks key={month} days={days} />
+        </MarksContext>
       </DayPressContext>
     </View>
   );

@@ -1,10 +1,11 @@
 import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import { haptics } from '../../services/haptics';
 import { makeStyles, useTheme } from '../../theme';
 import { countDays, formatDay, formatRange, shiftDay } from '../../utils/days';
 import { plural } from '../../utils/text';
-import { Button, Chip, Panel, Stack, Text } from '../ui';
+import { Button, Panel, Stack, Text } from '../ui';
 import { RevealContext } from '../ui/RevealingScroll';
 import { Legend } from './Legend';
 import { anchorOf, markDay, tapEnds } from './markDay';
@@ -18,12 +19,7 @@ import {
   startObstacle,
 } from './rangeRules';
 import { Refusal } from './Refusal';
-
-const SHORTCUTS = [
-  { label: '1 week', days: 7 },
-  { label: '2 weeks', days: 14 },
-  { label: '1 month', days: 30 },
-];
+import { Shortcuts } from './Shortcuts';
 
 // Below this width, seven days of 44 px need the screen's gutters too.
 const NARROW = 360;
@@ -36,6 +32,19 @@ function prompt(value, { minDays, startFixed }, unchanged) {
       : 'Tap the first day';
   if (!value.end) return `${formatDay(value.start)} · now the last day`;
   return `${formatRange(value.start, value.end)} · ${plural(countDays(value.start, value.end), 'day')}`;
+}
+
+function Clear({ onPress }) {
+  'use memo';
+  return (
+    <Button
+      variant="quiet"
+      compact
+      label="Clear"
+      aria-label="Clear dates"
+      onPress={onPress}
+    />
+  );
 }
 
 /**
@@ -108,6 +117,8 @@ export function RangeCalendar({
     onChange(range);
   }
 
+  const clear = useStableHandler(() => change(null));
+
   function attempt(range) {
     if (
       range.end
@@ -162,21 +173,11 @@ export function RangeCalendar({
   return (
     <Stack ref={top} collapsable={false} gap={2}>
       {shortcuts && (
-        <Stack row wrap gap={2}>
-          {SHORTCUTS.filter(({ days }) => days >= calendar.minDays).map(
-            ({ label, days }) => (
-              <Chip
-                key={label}
-                label={label}
-                selected={
-                  Boolean(value?.end) &&
-                  countDays(value.start, value.end) === days
-                }
-                onPress={() => pressShortcut(days)}
-              />
-            ),
-          )}
-        </Stack>
+        <Shortcuts
+          minDays={calendar.minDays}
+          chosenDays={value?.end && countDays(value.start, value.end)}
+          onPress={pressShortcut}
+        />
       )}
       <Panel flush style={isNarrow && styles.wide}>
         <View style={!isNarrow && styles.month}>
@@ -201,15 +202,7 @@ export function RangeCalendar({
           >
             {prompt(value, calendar, unchanged)}
           </Text>
-          {value && !calendar.startFixed && (
-            <Button
-              variant="quiet"
-              compact
-              label="Clear"
-              aria-label="Clear dates"
-              onPress={() => change(null)}
-            />
-          )}
+          {value && !calendar.startFixed && <Clear onPress={clear} />}
         </Stack>
       </Panel>
       {refusal && <Refusal {...refusal} onChoose={attempt} />}

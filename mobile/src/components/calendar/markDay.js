@@ -1,4 +1,3 @@
-import { formatDayLong } from '../../utils/days';
 import { nameObstacle } from './obstacleText';
 import {
   completeRange,
@@ -22,7 +21,7 @@ export const anchorOf = (calendar, value) =>
 export const tapEnds = (calendar, anchor, day) =>
   Boolean(anchor) && (calendar.startFixed || day >= anchor);
 
-/** How one day looks and sounds. Plain values only, so that unchanged days are not redrawn. */
+/** How one day looks, and what is said after its name. Plain values only, so that unchanged days are not redrawn. */
 export function markDay(day, { calendar, value, highlights }) {
   const anchor = anchorOf(calendar, value);
   const ends = tapEnds(calendar, anchor, day);
@@ -40,8 +39,7 @@ export function markDay(day, { calendar, value, highlights }) {
   const band = selected ? chosen : highlight;
   const liesBeyond = !taken && calendar.taken.includes(obstacle);
 
-  const label = [
-    formatDayLong(day),
+  const remarks = [
     day === calendar.today && 'today',
     selected && placeInRange(day, value),
     highlight?.label.toLowerCase(),
@@ -50,8 +48,7 @@ export function markDay(day, { calendar, value, highlights }) {
       (liesBeyond ? 'taken days in between' : nameObstacle(obstacle)),
   ];
   return {
-    day,
-    label: label.filter(Boolean).join(', '),
+    remarks: remarks.filter(Boolean).join(', '),
     today: day === calendar.today,
     past: day < calendar.today && day !== calendar.ownStart,
     taken: Boolean(taken),

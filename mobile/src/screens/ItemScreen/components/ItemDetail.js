@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  useContext,
-  useDeferredValue,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { OtherGear } from '../../../components/booking/OtherGear';
 import { PriceBar } from '../../../components/booking/PriceBar';
 import { RentalDates } from '../../../components/booking/RentalDates';
-import { useRental } from '../../../components/booking/useRental';
+import { freeDays, useRental } from '../../../components/booking/useRental';
 import { BottomBar, Screen, ScreenScroll } from '../../../components/layout';
 import { TryPanel } from '../../../components/trials/TryPanel';
 import { Verdicts } from '../../../components/trials/Verdicts';
@@ -71,16 +65,26 @@ export function ItemDetail({ item, dates, trialId }) {
   const inBasket = useBasket((basket) => basket.itemIds.includes(item.id));
   const { store } = item;
   const { chosen } = rental;
-  // What lies below the calendar follows once the tap has been painted.
-  const laterDates = useDeferredValue(range?.end ? chosen : null);
-  const laterQuote = useDeferredValue(rental.current);
+  const wholeDates = range?.end ? chosen : null;
 
-  const book = () =>
+  // `range` follows a tap by a moment, in which its old days must not be booked.
+  const tapped = useRef(dates);
+  const tappedDays = () => freeDays(rental.availability.data, tapped.current);
+
+  function choose(next) {
+    tapped.current = next;
+    setRange(next);
+  }
+
+  function book() {
+    const days = tappedDays();
+    if (!days) return;
     navigation.navigate('Checkout', {
       itemIds: [item.id],
-      ...chosen,
+      ...days,
       ...(trialId && { trial: true, trialId }),
     });
+  }
 
   async function fillBasket(itemIds, days) {
     if (await addToBasket({ storeId: store.id, itemIds, ...days }))
@@ -116,22 +120,26 @@ export function ItemDetail({ item, dates, trialId }) {
               onPress={() => trialAnchor.current.show()}
             />
           )}
-          <StorePanel store={store} dates={laterDates} />
+          <StorePanel store={store} dates={wholeDates} />
           {!obstacle && (
             <>
               <Anchor ref={datesAnchor}>
                 <Section title="Your dates">
-                  <RentalDates rental={rental} onChange={setRange} />
+                  <RentalDates rental={rental} onChange={choose} />
                 </Section>
               </Anchor>
               <Button
                 variant="secondary"
                 icon="basket-outline"
                 label={inBasket ? 'Open the basket' : 'Add to basket'}
-                onPress={() => fillBasket([item.id], chosen)}
+                onPress={() => fillBasket([item.id], tappedDays())}
               />
               <Anchor ref={trialAnchor}>
-                <TryPanel item={item} quote={laterQuote} trialId={trialId} />
+                <TryPanel
+                  item={item}
+                  quote={rental.current}
+                  trialId={trialId}
+                />
               </Anchor>
             </>
           )}
@@ -141,13 +149,13 @@ export function ItemDetail({ item, dates, trialId }) {
             <OtherGear
               storeId={store.id}
               exceptIds={[item.id]}
-              dates={laterDates}
-              onAdd={(otherId) => fillBasket([item.id, otherId], laterDates)}
+              dates={wholeDates}
+              onAdd={(otherId) => fillBasket([item.id, otherId], wholeDates)}
             />
           )}
         </View>
       </ScreenScroll>
-      <Controls item={item} dates={laterDates} solid={pastPhoto} />
+      <Controls item={item} dates={wholeDates} solid={pastPhoto} />
       <BottomBar>
         {obstacle ? (
           <Stack row>
