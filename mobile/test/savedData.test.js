@@ -74,32 +74,7 @@ async function leaveWorkUnsent() {
   return { family, known };
 }
 
-test('work left unsent is delivered after a relaunch', async () => {
-  const { family, known } = await leaveWorkUnsent();
-  if (process.env.STORE_RELEASE) {
-    const disk = await readDisk();
-    disk.session = disk.session.replace(family.token, 'no-longer-valid');
-    const release = { savedAt: Date.now(), known, disk };
-    fs.writeFileSync(
-      `${RELEASES}/${version}.json`,
-      `${JSON.stringify(release, null, 2)}\n`,
-    );
-  }
-
-  await relaunch('Chats');
-  await setOnline(true);
-  await waitFor(() => {
-    expect(useChatQueue.getState().messages).toEqual([]);
-    expect(useJournalQueue.getState().entries).toEqual([]);
-  });
-  expect(await messagesOf(family)).toMatchObject([
-    { text: 'Can we keep it longer?' },
-    { photoUrl: expect.any(String) },
-  ]);
-  const { candidates } = (await family.get(`/trials/${known.trialId}`)).body;
-  expect(candidates[0].notes).toMatchObject([{ note: 'Slept all night.' }]);
-});
-
+// These turn the clock back, so they go first, before any timer waits for a later time.
 test.each(fs.readdirSync(RELEASES))(
   'what the app saved in %s opens whole, with no network',
   async (name) => {
@@ -147,3 +122,29 @@ test.each(fs.readdirSync(RELEASES))(
     await tap('Not now');
   },
 );
+
+test('work left unsent is delivered after a relaunch', async () => {
+  const { family, known } = await leaveWorkUnsent();
+  if (process.env.STORE_RELEASE) {
+    const disk = await readDisk();
+    disk.session = disk.session.replace(family.token, 'no-longer-valid');
+    const release = { savedAt: Date.now(), known, disk };
+    fs.writeFileSync(
+      `${RELEASES}/${version}.json`,
+      `${JSON.stringify(release, null, 2)}\n`,
+    );
+  }
+
+  await relaunch('Chats');
+  await setOnline(true);
+  await waitFor(() => {
+    expect(useChatQueue.getState().messages).toEqual([]);
+    expect(useJournalQueue.getState().entries).toEqual([]);
+  });
+  expect(await messagesOf(family)).toMatchObject([
+    { text: 'Can we keep it longer?' },
+    { photoUrl: expect.any(String) },
+  ]);
+  const { candidates } = (await family.get(`/trials/${known.trialId}`)).body;
+  expect(candidates[0].notes).toMatchObject([{ note: 'Slept all night.' }]);
+});
