@@ -247,12 +247,8 @@ describe('a write that races with the sweep', () => {
   test('keeps its photo if it comes between the look and the removal', async () => {
     const ana = await server.signIn();
     const url = await uploadOnItsLastDay(ana);
-    interrupt(
-      'run',
-      /DELETE FROM media/,
-      () => ok(ana.patch('/me', { photoUrl: url })),
-      url,
-    );
+    const attach = () => ok(ana.patch('/me', { photoUrl: url }));
+    interrupt('run', /DELETE FROM media/, attach, url);
     await sweep();
 
     expect((await ok(ana.get('/me'))).photoUrl).toBe(url);
