@@ -29,6 +29,7 @@ model Order {
   money                 Json
   pending               Json?
   retryAt               DateTime? @db.Timestamptz
+  retries               Int       @default(0)
   change                Json?
   problem               Json?
   returnReport          Json?

@@ -6,7 +6,7 @@ import { isOutage } from './database/outage';
 import { sql } from './database/sql';
 
 const CHANNEL = 'events';
-const BATCH_MS = 10;
+const BATCH_MS = 25;
 const RETRY_MS = 500;
 // NOTIFY carries 8,000 bytes, and a character takes up to four.
 const PIECES = /.{1,1900}/gsu;

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { loadGear } from '../availability/load-gear';
+import { loadGear, loadGearOfOrder } from '../availability/load-gear';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { sql } from '../common/database/sql';
 import { Actor, OrderStatus } from '../rules/enums';
 import { blocksOf, itemStatesOf } from '../rules/orders/footprint';
 import { OrderDraft } from '../rules/orders/order-draft';
+import { isUnsettled } from '../rules/orders/payment-steps';
 import { isDisplaced } from '../rules/orders/rivals';
 import { isOpen } from '../rules/orders/states';
 import { notFound } from '../rules/problem';
@@ -50,19 +51,24 @@ export class OrderEditor {
     this.writer = writer;
   }
 
-  /** Runs `work(draft, tx)` on an order that has caught up with its deadlines. */
-  edit(orderId, work) {
+  /**
+   * Runs `work(draft, tx, gear)` on an order that has caught up with its deadlines.
+   * If that leaves no money to move, `readBack(tx)` travels with the commit, and
+   * the promise of its answer is `shown`.
+   */
+  edit(orderId, work, { needsGear, readBack } = {}) {
     return this.db.transaction(async (tx) => {
       const storeId = sql`(SELECT "storeId" FROM orders WHERE id = ${orderId})`;
-      const [store, stored] = await Promise.all([
+      const [store, stored, gear] = await Promise.all([
         lockStore(tx, storeId, sql`id`),
         readOrder(tx, orderId, contestedColumn),
+        needsGear && loadGearOfOrder(tx, orderId, this.clock.now()),
       ]);
       if (!store) throw notFound('order');
 
       const draft = new OrderDraft(stored, this.clock.now().toISOString());
       draft.catchUp();
-      await work(draft, tx);
+      await work(draft, tx, gear);
       draft.catchUp();
       if (!draft.changed) return { order: draft.order, displaced: [] };
 
@@ -70,9 +76,14 @@ export class OrderEditor {
       const displaced = mayDisplace(draft)
         ? await this.#rejectDisplaced(tx, store.id, draft.order.itemIds)
         : [];
+      const order = displaced.find(({ id }) => id === orderId) ?? draft.order;
       return {
-        order: displaced.find(({ id }) => id === orderId) ?? draft.order,
+        order,
         displaced: displaced.filter(({ id }) => id !== orderId),
+        shown:
+          readBack && !isUnsettled(order)
+            ? tx.proceedWithout(readBack(tx))
+            : undefined,
       };
     });
   }

@@ -6,11 +6,13 @@ import { sql } from '../common/database/sql';
 import { DeadlinesService } from '../common/deadlines/deadlines.service';
 import { OrderEditor } from './order-editor';
 import { SettlementService } from './settlement.service';
-import { nextRetry, ORDER_DEADLINE } from './storage/order-writes';
+import { FIRST_RETRY_SECONDS, ORDER_DEADLINE } from './storage/order-writes';
 import { readOrders } from './storage/read-orders';
 
 const RETRY_EVERY_MS = 1000;
 const RETRY_BATCH = 50;
+// A gateway that is down gets room to recover, but an order is not kept waiting long after.
+const LONGEST_RETRY_SECONDS = 30;
 
 /** Moves orders on with nobody asking: at their deadlines, and after a gateway fault or a crash. */
 @Injectable()
@@ -47,7 +49,8 @@ export class OrderUpkeep {
 
   async #resume(dueBy) {
     const claimed = await this.db.rows(sql`
-      UPDATE orders SET "retryAt" = ${nextRetry}
+      UPDATE orders SET retries = retries + 1, "retryAt" = now() + make_interval(secs =>
+        least(${FIRST_RETRY_SECONDS} * 2 ^ least(retries, 10), ${LONGEST_RETRY_SECONDS}))
       WHERE id IN (
         SELECT id FROM orders WHERE "retryAt" <= ${dueBy}
         ORDER BY "retryAt" LIMIT ${RETRY_BATCH}

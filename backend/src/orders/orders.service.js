@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { loadGear } from '../availability/load-gear';
 import { MediaService } from '../media/media.service';
 import { cardDeclined, isCardDeclined } from '../payments/gateway-client';
 import { Actor, OrderAction } from '../rules/enums';
@@ -11,7 +10,7 @@ import { notFound, Problem } from '../rules/problem';
 import { OrderEditor } from './order-editor';
 import { assertBelowRepeatLimit } from './repeat-limit';
 import { SettlementService } from './settlement.service';
-import { OrderReader } from './views/order-reader';
+import { OrderReader, readForDetail } from './views/order-reader';
 
 // About two seconds in all: enough for a healthy gateway to answer.
 const WAITS_FOR_PAYMENT_MS = [10, 20, 40, 80, 150, 300, 500, 900];
@@ -30,8 +29,8 @@ export class OrdersService {
   /** Acts as one of the order's two sides, and answers with the order as they see it. */
   async perform(command) {
     const { orderId, userId } = command;
-    const { refusal, actor } = await this.#performPatiently(command);
-    if (!refusal) return this.detail(orderId, userId);
+    const { refusal, actor, shown } = await this.#performPatiently(command);
+    if (!refusal) return this.reader.detail(orderId, userId, await shown);
 
     if (isCardDeclined(refusal) && actor === Actor.PROVIDER) {
       throw cardDeclined(
@@ -83,32 +82,40 @@ export class OrdersService {
   async #attempt(command) {
     let actor;
     let refusal;
+    const { needsGear } = TRANSITIONS[command.action];
+    const readBack = (tx) => readForDetail(tx, command.orderId);
     const edited = await this.editor.edit(
       command.orderId,
-      async (draft, tx) => {
+      async (draft, tx, gear) => {
         actor = command.asAdmin
           ? Actor.ADMIN
           : roleIn(draft.order, command.userId);
         if (!actor) throw notFound('order');
-        refusal = await this.#begin(draft, tx, actor, command);
+        refusal = await this.#begin(draft, tx, { actor, gear }, command);
       },
+      { needsGear, readBack },
     );
     // Somebody else's payment is theirs to see through.
     if (refusal && edited.order.pending) return { refusal, actor };
 
-    const [{ order, failure }] = await this.settlement.settleAll([
-      edited.order,
-      ...edited.displaced,
+    const [{ order, failure, shown = edited.shown }] = await Promise.all([
+      this.settlement.settle(edited.order, readBack),
+      this.settlement.settleAll(edited.displaced),
     ]);
     const own = edited.order.pending?.actor === actor;
-    return { order, actor, refusal: refusal ?? (own ? failure : undefined) };
+    return {
+      order,
+      actor,
+      shown,
+      refusal: refusal ?? (own ? failure : undefined),
+    };
   }
 
   /** Returns a refusal instead of throwing it, so that missed deadlines are still saved. */
   async #begin(
     draft,
     tx,
-    actor,
+    { actor, gear },
     { userId, input = {}, requestId, ...command },
   ) {
     const { order } = draft;
@@ -119,10 +126,9 @@ export class OrdersService {
       isEarlyEnd(order, input, actor)
         ? OrderAction.END_EARLY
         : command.action;
-    const { needsGear, whenTaken } = TRANSITIONS[action];
+    const { whenTaken } = TRANSITIONS[action];
     await this.media.assertOwned(tx, userId, input.photos);
     await assertBelowRepeatLimit(tx, order.id, action, actor);
-    const gear = needsGear && (await loadGear(tx, order.itemIds, draft.now));
 
     try {
       draft.begin(action, actor, { input, gear, requestId });

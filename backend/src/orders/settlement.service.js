@@ -18,12 +18,14 @@ export class SettlementService {
   }
 
   /**
-   * Answers `{order, failure}`. The failure is the 402 or 503 of the payment that
+   * Answers `{order, failure, shown}`. The failure is the 402 or 503 of the payment that
    * the order was waiting for. Whatever is left over is retried in the background.
+   * `readBack` and `shown` are those of the edit that settles the order.
    */
-  async settle(order) {
+  async settle(order, readBack) {
     const awaited = order.pending;
     let failure;
+    let shown;
     while (isUnsettled(order)) {
       const { id, pending, money } = order;
       const [payment, doneKeys] = await Promise.all([
@@ -33,24 +35,28 @@ export class SettlementService {
       if (pending === awaited) failure = payment?.failure;
       if (!payment?.answers && doneKeys.length === 0) break;
 
-      const edited = await this.editor.edit(id, (draft) => {
-        draft.finishOwed(doneKeys);
-        if (
-          payment?.answers &&
-          firstKey(draft.order.pending) === firstKey(pending)
-        ) {
-          draft.finishPending(payment.answers);
-        }
-      });
+      const edited = await this.editor.edit(
+        id,
+        (draft) => {
+          draft.finishOwed(doneKeys);
+          if (
+            payment?.answers &&
+            firstKey(draft.order.pending) === firstKey(pending)
+          ) {
+            draft.finishPending(payment.answers);
+          }
+        },
+        { readBack },
+      );
       await this.settleAll(edited.displaced);
-      order = edited.order;
+      ({ order, shown } = edited);
 
       const gatewayIsFailing =
         (pending && !payment.answers) ||
         doneKeys.length < money.owedSteps.length;
       if (gatewayIsFailing) break;
     }
-    return { order, failure };
+    return { order, failure, shown };
   }
 
   settleAll(orders) {

@@ -34,6 +34,45 @@ describe('the database', () => {
   });
 });
 
+describe('a transaction that proceeds without an answer', () => {
+  const insertUser = (tx, id) =>
+    tx.run(sql`
+      INSERT INTO users (id, "displayName", "createdAt") VALUES (${id}, 'Parent', now())`);
+  const isStored = async (id) =>
+    (await server.db.prisma.user.count({ where: { id } })) === 1;
+
+  test('commits the statement, and later ones see it', async () => {
+    const id = randomUUID();
+    const { seen } = await server.db.transaction(async (tx) => {
+      tx.proceedWithout(insertUser(tx, id));
+      const read = tx.one(sql`SELECT id FROM users WHERE id = ${id}`);
+      return { seen: tx.proceedWithout(read) };
+    });
+    expect(await seen).toEqual({ id });
+    expect(await isStored(id)).toBe(true);
+  });
+
+  test.each([
+    ['the commit', () => {}],
+    ['another statement', (tx) => tx.run(sql`SELECT 1`)],
+  ])(
+    'fails with its error and keeps nothing, when %s follows',
+    async (_, next) => {
+      const id = randomUUID();
+      const announce = jest.fn();
+      const work = server.db.transaction(async (tx) => {
+        await insertUser(tx, id);
+        tx.afterCommit(announce);
+        tx.proceedWithout(insertUser(tx, id));
+        await next(tx);
+      });
+      await expect(work).rejects.toMatchObject({ constraint: 'users_pkey' });
+      expect(await isStored(id)).toBe(false);
+      expect(announce).not.toHaveBeenCalled();
+    },
+  );
+});
+
 describe('an Idempotency-Key', () => {
   const STORE = {
     name: 'Cots',

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { AdminService } from '../../src/admin/admin.service';
 import { sql } from '../../src/common/database/sql';
 import { PHOTO_STORAGE } from '../../src/media/storage/photo-storage';
+import { OrderUpkeep } from '../../src/orders/order-upkeep';
 import { PaymentGateway } from '../../src/payments/payment-gateway';
 import { refusal, Scene } from '../orders/scene';
 import { ok } from '../support/caller';
@@ -69,6 +70,30 @@ test('a gateway that hangs under load gives 503s, and its payments finish by the
     inProgress: 0,
     differences: [],
   });
+});
+
+test('a gateway that stays down is asked less and less often, and the refund still arrives', async () => {
+  const scene = await Scene.accepted(server);
+  const upkeep = server.service(OrderUpkeep);
+  const refund = jest
+    .spyOn(server.service(PaymentGateway), 'refund')
+    .mockRejectedValue(new Error('Down'));
+  const { id } = await ok(scene.try('family', 'cancel'));
+
+  for (const seconds of [2, 4, 8, 16, 30, 30]) {
+    const before = new Date();
+    await upkeep.retryPaymentsNow();
+    const { retryAt } = await server.db.prisma.order.findUnique({
+      where: { id },
+    });
+    // The background sweep may have had a turn too, which only lengthens the wait.
+    expect(retryAt - before).toBeGreaterThanOrEqual(seconds * 1000 - 1);
+    expect(retryAt - new Date()).toBeLessThanOrEqual(30_001);
+  }
+
+  refund.mockRestore();
+  await upkeep.retryPaymentsNow();
+  expect(await scene.card()).toEqual([1650, 1650, 0]);
 });
 
 test('a full photo disk refuses uploads only, and keeps no half-written file', async () => {

@@ -23,6 +23,21 @@ class Queryable {
 
 class Transaction extends Queryable {
   callbacks = [];
+  #unanswered = [];
+
+  /**
+   * Lets the transaction go on, up to its COMMIT, without waiting for the answer to
+   * a statement that has been started. It still fails if that statement does.
+   */
+  proceedWithout(answer) {
+    answer.catch(() => {});
+    this.#unanswered.push(answer);
+    return answer;
+  }
+
+  answered() {
+    return Promise.all(this.#unanswered);
+  }
 
   afterCommit(callback) {
     this.callbacks.push(callback);
@@ -48,10 +63,19 @@ export class Database extends Queryable {
 
   async transaction(work) {
     let tx;
-    const result = await this.connection.transaction((connection) => {
-      tx = new Transaction(connection);
-      return work(tx);
-    });
+    const result = await this.connection.transaction(
+      async (connection) => {
+        tx = new Transaction(connection);
+        try {
+          return await work(tx);
+        } catch (error) {
+          // After one failure every statement fails, so the first is the cause.
+          await tx.answered();
+          throw error;
+        }
+      },
+      () => tx.answered(),
+    );
     for (const callback of tx.callbacks) callback();
     return result;
   }

@@ -43,7 +43,12 @@ export class PostgresDriver {
       options:
         '-c jit=off -c timezone=UTC -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=2',
     };
-    this.pool = new pg.Pool({ ...this.options, max: POOL_SIZE, pipeline: true })
+    this.pool = new pg.Pool({
+      ...this.options,
+      max: POOL_SIZE,
+      pipeline: true,
+      types,
+    })
       .on('error', ignore)
       .on('connect', (client) => client.on('error', ignore));
     this.prismaAdapter = new PrismaPg(this.pool, {
@@ -53,16 +58,12 @@ export class PostgresDriver {
 
   async query(text, values, client = this.pool) {
     const name = this.#statementNames.of(text);
-    const { rows, rowCount } = await client.query({
-      name,
-      text,
-      values,
-      types,
-    });
+    const { rows, rowCount } = await client.query({ name, text }, values);
     return { rows, count: rowCount };
   }
 
-  async transaction(work) {
+  /** `answered()` waits for the statements that `work` has left under way. */
+  async transaction(work, answered) {
     const client = await this.pool.connect();
     let broken;
     const connection = {
@@ -83,7 +84,8 @@ export class PostgresDriver {
           }),
         work(connection),
       ]);
-      await client.query('COMMIT');
+      // After a failed statement, COMMIT rolls back.
+      await Promise.all([answered?.(), batching(client).query('COMMIT')]);
       return result;
     } catch (error) {
       if (broken || isConnectionLost(error)) broken = error;

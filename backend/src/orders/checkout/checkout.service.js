@@ -10,7 +10,7 @@ import { draftRequest } from '../../rules/orders/new-order';
 import { quoteBasket } from '../../rules/orders/quote';
 import { conflict, notFound } from '../../rules/problem';
 import { OrderWriter } from '../storage/order-writer';
-import { OrderReader } from '../views/order-reader';
+import { OrderReader, readForDetail } from '../views/order-reader';
 
 function assertSameQuote(quote, quoteId) {
   if (quoteId !== quote.quoteId) {
@@ -60,14 +60,17 @@ export class CheckoutService {
 
   /** A payment that has made its order answers with that order. */
   async place(userId, input) {
-    const orderId = await this.db.transaction(async (tx) => {
+    const { orderId, shown } = await this.db.transaction(async (tx) => {
       const now = this.clock.now().toISOString();
       const [{ payoutAccountId, openRequests }, gear] = await Promise.all([
         this.#shareLocks(tx, userId, input.itemIds[0]),
         loadGear(tx, input.itemIds, now),
       ]);
       const intent = await this.intents.use(tx, input.paymentIntentId, userId);
-      if (!intent) return this.#orderPaidWith(tx, input.paymentIntentId);
+      if (!intent)
+        return {
+          orderId: await this.#orderPaidWith(tx, input.paymentIntentId),
+        };
       if (openRequests >= Limits.openRequests) {
         throw conflict(
           'too_many_requests_open',
@@ -83,9 +86,10 @@ export class CheckoutService {
         now,
       );
       await this.writer.save(tx, draft, input);
-      return draft.order.id;
+      const { id } = draft.order;
+      return { orderId: id, shown: tx.proceedWithout(readForDetail(tx, id)) };
     });
-    return this.reader.detail(orderId, userId);
+    return this.reader.detail(orderId, userId, await shown);
   }
 
   /** Requests run side by side, but not beside an accept or the deletion of either account. */

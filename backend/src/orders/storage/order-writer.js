@@ -26,7 +26,7 @@ export class OrderWriter {
     const notifications = await notificationsOf(tx, draft);
     if (notifications.length > 0)
       writes.push(this.notifications.prepare(tx, notifications));
-    await tx.run(together(writes));
+    tx.proceedWithout(tx.run(together(writes)));
 
     const photos = events.flatMap((event) => event.photos);
     if (photos.length > 0) await this.media.share(tx, photos, parties);

@@ -1,5 +1,5 @@
 // The statements that store a draft. They run together as one query.
-import { isDeepStrictEqual } from 'node:util';
+import { isDeepStrictEqual as isSame } from 'node:util';
 import { setDeadline } from '../../common/deadlines/deadlines.service';
 import { json, raw, sql } from '../../common/database/sql';
 import { blocksOf, itemStatesOf } from '../../rules/orders/footprint';
@@ -9,7 +9,7 @@ import { isUnsettled } from '../../rules/orders/payment-steps';
 export const ORDER_DEADLINE = 'order';
 
 /** How long gateway steps are left to the request that made them. */
-export const nextRetry = sql`now() + interval '2 seconds'`;
+export const FIRST_RETRY_SECONDS = 2;
 
 const columns = (names) => raw(names.map((name) => `"${name}"`).join(', '));
 
@@ -78,13 +78,22 @@ const claimColumns = columns([
 const allColumns = columns([...FIXED, ...CHANGING]);
 
 function orderRow({ stored, order }) {
-  const record = sql`jsonb_populate_record(NULL::orders, ${json(order)})`;
   if (!stored) {
-    return sql`INSERT INTO orders (${allColumns}) SELECT ${allColumns} FROM ${record}`;
+    return sql`
+      INSERT INTO orders (${allColumns})
+      SELECT ${allColumns} FROM jsonb_populate_record(NULL::orders, ${json(order)})`;
+  }
+  const changes = {};
+  for (const name of CHANGING) {
+    if (!isSame(stored[name], order[name])) changes[name] = order[name] ?? null;
   }
   return sql`
-    UPDATE orders SET (${changingColumns}) = (SELECT ${changingColumns} FROM ${record}),
-      "retryAt" = CASE WHEN ${isUnsettled(order)} THEN ${nextRetry} END
+    UPDATE orders
+    SET (${changingColumns}) = (
+        SELECT ${changingColumns} FROM jsonb_populate_record(orders, ${json(changes)})),
+      retries = 0,
+      "retryAt" = CASE WHEN ${isUnsettled(order)}
+        THEN now() + make_interval(secs => ${FIRST_RETRY_SECONDS}) END
     WHERE id = ${order.id}`;
 }
 
@@ -99,22 +108,26 @@ function timelineRows({ order, events }) {
   );
 }
 
-/** What `derive` gives now, if that differs from what is stored. */
-function ifChanged({ stored, order }, derive) {
-  const current = derive(order);
-  return stored && !isDeepStrictEqual(derive(stored), current) ? current : null;
-}
+const confirmed = (block) => ({ ...block, provisional: false });
 
-function blockRows(draft) {
-  const blocks = ifChanged(draft, blocksOf);
-  if (!blocks) return [];
-  const { id } = draft.order;
+function blockRows({ stored, order }) {
+  if (!stored) return [];
+  const [before, blocks] = [stored, order].map(blocksOf);
+  if (isSame(before, blocks)) return [];
+  const { id } = order;
+  // Unlike a new row, a flag costs the exclusion constraint nothing.
+  if (isSame(before.map(confirmed), blocks))
+    return [
+      sql`UPDATE blocked_ranges SET provisional = false WHERE "orderId" = ${id}`,
+    ];
   return [
-    sql`DELETE FROM blocked_ranges WHERE "orderId" = ${id}`,
-    sql`
-      INSERT INTO blocked_ranges ("orderId", "itemId", start, "end", reason, provisional)
-      SELECT ${id}, "itemId", start, "end", reason, provisional
-      FROM jsonb_populate_recordset(NULL::blocked_ranges, ${json(blocks)})`,
+    before.length > 0 &&
+      sql`DELETE FROM blocked_ranges WHERE "orderId" = ${id}`,
+    blocks.length > 0 &&
+      sql`
+        INSERT INTO blocked_ranges ("orderId", "itemId", start, "end", reason, provisional)
+        SELECT ${id}, "itemId", start, "end", reason, provisional
+        FROM jsonb_populate_recordset(NULL::blocked_ranges, ${json(blocks)})`,
   ];
 }
 
@@ -122,7 +135,7 @@ function itemRows({ stored, order }) {
   if (!stored) return null;
   const before = itemStatesOf(stored);
   const states = itemStatesOf(order).filter(
-    (state, index) => !isDeepStrictEqual(state, before[index]),
+    (state, index) => !isSame(state, before[index]),
   );
   return (
     states.length > 0 &&
@@ -134,17 +147,14 @@ function itemRows({ stored, order }) {
   );
 }
 
-function claimRow(draft) {
-  const claim = ifChanged(draft, (order) => order.claim);
-  const record = sql`jsonb_populate_record(NULL::damage_reports, ${json({ ...claim, orderId: draft.order.id })})`;
-  return (
-    claim &&
-    sql`
-      INSERT INTO damage_reports
-      SELECT * FROM ${record}
-      ON CONFLICT ("orderId") DO UPDATE
-      SET (${claimColumns}) = (SELECT ${claimColumns} FROM ${record})`
-  );
+function claimRow({ stored, order }) {
+  if (!stored || !order.claim || isSame(stored.claim, order.claim)) return null;
+  const record = sql`jsonb_populate_record(NULL::damage_reports, ${json({ ...order.claim, orderId: order.id })})`;
+  return sql`
+    INSERT INTO damage_reports
+    SELECT * FROM ${record}
+    ON CONFLICT ("orderId") DO UPDATE
+    SET (${claimColumns}) = (SELECT ${claimColumns} FROM ${record})`;
 }
 
 // Timers wait while a payment is pending; its outcome sets the deadline again.

@@ -22,6 +22,9 @@ import { detailColumns, orderDetail } from './order-detail';
 import { orderSummary, summaryColumns } from './order-summary';
 import { withConsequences } from './request-view';
 
+export const readForDetail = (db, orderId) =>
+  readOrder(db, orderId, detailColumns);
+
 /** Shows orders to their two sides, and to nobody else. */
 @Injectable()
 @Dependencies(Database, Clock)
@@ -50,8 +53,9 @@ export class OrderReader {
     return orders.map((order) => this.summarise(order, userId));
   }
 
-  async detail(orderId, userId) {
-    const order = await readOrder(this.db, orderId, detailColumns);
+  /** `justRead` is an answer of `readForDetail` that the caller already has. */
+  async detail(orderId, userId, justRead) {
+    const order = justRead ?? (await readForDetail(this.db, orderId));
     const context = this.#contextFor(order, userId);
     const detail = orderDetail(order, context);
 
