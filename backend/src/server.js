@@ -1,6 +1,5 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
-import { WsAdapter } from '@nestjs/platform-ws';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { Clock } from './common/clock';
@@ -10,6 +9,7 @@ import { refuseLargeJson } from './common/http/refuse-large-json';
 import { webApp } from './common/http/web-app';
 import { createLogging } from './common/logger';
 import { StartupError } from './common/startup-error';
+import { SocketAdapter } from './notifications/socket/socket-adapter';
 import { buildDocument } from './openapi';
 import { Limits } from './rules/limits';
 
@@ -45,7 +45,7 @@ async function createApp(settings, database) {
   express.locals.publicUrl = settings.publicUrl;
   app.set('trust proxy', settings.trustedProxies);
   app.set('etag', false);
-  app.useWebSocketAdapter(new WsAdapter(app));
+  app.useWebSocketAdapter(new SocketAdapter(app));
   if (logRequests) app.use(logRequests);
   app.use(securityHeaders(settings));
   if (settings.sandbox) {

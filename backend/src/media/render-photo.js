@@ -1,9 +1,8 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { PhotoSize } from '../rules/enums';
 import { Limits } from '../rules/limits';
 import { invalid, unavailable } from '../rules/problem';
-import { resize } from './resizer';
+import { measure, resize } from './resizer';
 import { throwStorageFailure } from './storage/storage-failure';
 
 const MAX_WAITING = 100;
@@ -13,10 +12,9 @@ const HUGE_PIXELS = 16_000_000;
 const ordinaryLane = pLimit(2);
 const hugeLane = pLimit(1);
 
-// Each photo is read once: a cache would only hold memory.
-sharp.cache(false);
-
-function throwUnreadable() {
+async function readable(work) {
+  const answer = await work.catch(throwStorageFailure);
+  if (answer) return answer;
   throw invalid(
     { file: 'This photo is damaged or was cut short. Choose it again.' },
     'photo_unreadable',
@@ -29,8 +27,7 @@ const maxPixelsOf = ({ format, isProgressive }) =>
 
 /** An upright sRGB JPEG without metadata for each `PhotoSize`, from a path or a Buffer. */
 export async function renderPhoto(source) {
-  const image = sharp(source, { failOn: 'error', limitInputPixels: false });
-  const metadata = await image.metadata().catch(throwUnreadable);
+  const metadata = await readable(measure(source));
   const pixels = metadata.width * metadata.height;
   const maxPixels = maxPixelsOf(metadata);
   if (pixels > maxPixels) {
@@ -47,7 +44,6 @@ export async function renderPhoto(source) {
       'Many photos are arriving just now. Try again in a moment.',
     );
   }
-  const { full, thumb } = await lane(resize, source).catch(throwStorageFailure);
-  if (!full) throwUnreadable();
+  const { full, thumb } = await readable(lane(resize, source));
   return { [PhotoSize.FULL]: full, [PhotoSize.THUMB]: thumb };
 }

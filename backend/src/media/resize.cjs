@@ -14,17 +14,25 @@ const shrink = (image, edge, quality) =>
     .jpeg({ quality })
     .toBuffer();
 
-/** `{full, thumb}`, or `{}` if the photo is damaged. */
-async function resize(source) {
-  // Phones write JPEGs with harmless faults, which the default would refuse.
-  const upright = sharp(source, { failOn: 'error', limitInputPixels: false })
-    .autoOrient()
-    .flatten({ background: 'white' });
-  const full = await shrink(upright, FULL_EDGE, 82).catch(() => null);
-  return full ? { full, thumb: await shrink(sharp(full), THUMB_EDGE, 75) } : {};
-}
+// Phones write JPEGs with harmless faults, which the default would refuse.
+const open = (source) =>
+  sharp(source, { failOn: 'error', limitInputPixels: false });
 
-process.on('message', async ({ id, source }) => {
-  const sizes = await resize(source);
-  if (process.connected) process.send({ id, sizes });
+const TASKS = {
+  async measure(source) {
+    const { width, height, format, isProgressive } =
+      await open(source).metadata();
+    return { width, height, format, isProgressive };
+  },
+
+  async resize(source) {
+    const upright = open(source).autoOrient().flatten({ background: 'white' });
+    const full = await shrink(upright, FULL_EDGE, 82);
+    return { full, thumb: await shrink(sharp(full), THUMB_EDGE, 75) };
+  },
+};
+
+process.on('message', async ({ id, task, source }) => {
+  const answer = await TASKS[task](source).catch(() => null);
+  if (process.connected) process.send({ id, answer });
 });

@@ -1,4 +1,4 @@
-// Photos are resized in a process of their own that ends when it is idle. The allocator
+// Photos are read in a process of their own that ends when it is idle. The allocator
 // keeps what resizing took, so inside the server that memory would never come back.
 import { fork } from 'node:child_process';
 import path from 'node:path';
@@ -16,24 +16,24 @@ class Resizer {
     execArgv: [],
     serialization: 'advanced',
   })
-    .on('message', ({ id, sizes }) => this.#finish(id, sizes))
+    .on('message', ({ id, answer }) => this.#finish(id, answer))
     .on('error', (error) => this.#end(error))
     .on('exit', (code, signal) =>
       this.#end(new Error(`The resizer ended with ${signal ?? code}.`)),
     );
 
-  resize(source) {
+  ask(task, source) {
     clearTimeout(this.#idleTimer);
     this.#child.channel.ref();
     const id = (this.#lastId += 1);
-    this.#child.send({ id, source });
+    this.#child.send({ id, task, source });
     return new Promise((resolve, reject) =>
       this.#jobs.set(id, { resolve, reject }),
     );
   }
 
-  #finish(id, sizes) {
-    this.#jobs.get(id)?.resolve(sizes);
+  #finish(id, answer) {
+    this.#jobs.get(id)?.resolve(answer);
     this.#jobs.delete(id);
     if (this.#jobs.size > 0) return;
     // While idle it must not keep the server from exiting, which ends it too.
@@ -52,8 +52,14 @@ class Resizer {
 
 let current;
 
-/** `{full, thumb}` for a path or a Buffer, or `{}` if the photo is damaged. */
-export function resize(source) {
+/** A source is a path or a Buffer. The answer is null if the photo is damaged. */
+const inResizer = (task) => (source) => {
   if (!current || current.ended) current = new Resizer();
-  return current.resize(source);
-}
+  return current.ask(task, source);
+};
+
+/** `{width, height, format, isProgressive}`, from the header alone. */
+export const measure = inResizer('measure');
+
+/** `{full, thumb}` */
+export const resize = inResizer('resize');
