@@ -1,22 +1,33 @@
 import { LRUCache } from 'lru-cache';
 
-// Each prepared statement costs memory on every connection.
-const MAX_PREPARED = 500;
-// Search filters combine in thousands of ways, and the rare ones must not take the places.
+// A prepared statement costs each connection about 120 times its length in memory.
+// Searches are the long ones, and their filters combine in thousands of ways.
+const LONG_TEXT = 3000;
+export const MOST_PREPARED = { short: 500, long: 60 };
+// Rare statements must not take the places.
 const PREPARE_AT_USE = 5;
 
 /** Names the statements that are worth preparing. */
 export class StatementNames {
   #names = new Map();
-  #uses = new LRUCache({ max: MAX_PREPARED });
+  #places = { ...MOST_PREPARED };
+  #uses = new LRUCache({ max: MOST_PREPARED.short });
 
   /** Undefined for a statement that is to be planned afresh. */
   of(text) {
-    if (!this.#names.has(text) && this.#names.size < MAX_PREPARED) {
-      const uses = (this.#uses.get(text) ?? 0) + 1;
-      if (uses < PREPARE_AT_USE) this.#uses.set(text, uses);
-      else this.#names.set(text, `statement_${this.#names.size}`);
-    }
-    return this.#names.get(text);
+    return this.#names.get(text) ?? this.#consider(text);
+  }
+
+  #consider(text) {
+    const size = text.length > LONG_TEXT ? 'long' : 'short';
+    if (this.#places[size] === 0) return undefined;
+    const uses = (this.#uses.get(text) ?? 0) + 1;
+    this.#uses.set(text, uses);
+    if (uses < PREPARE_AT_USE) return undefined;
+
+    const name = `statement_${this.#names.size}`;
+    this.#names.set(text, name);
+    this.#places[size] -= 1;
+    return name;
   }
 }
