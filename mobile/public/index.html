@@ -29,6 +29,7 @@
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

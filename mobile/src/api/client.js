@@ -9,7 +9,12 @@ const TIMEOUT_MS = 15_000;
 
 export const bearer = (token) => `Bearer ${token}`;
 
-const http = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
+const http = axios.create({
+  baseURL: apiUrl,
+  timeout: TIMEOUT_MS,
+  // The session is no cookie, and looking for one blocks the browser on every call.
+  withXSRFToken: false,
+});
 
 http.interceptors.request.use(
   (request) => {

@@ -4,25 +4,18 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTheme } from '../theme';
-import { preloadScreen } from './lazyScreen';
+import { Background } from './Background';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
-import { background, screens, tabs } from './registry';
+import { screens } from './registry';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 const documentTitle = { formatter: () => 'Baby Gear' };
 // Not the system's modal presentation, which would cover toasts and the confirmation sheet.
 const slidesUp = { animation: 'slide_from_bottom' };
-
-const FIRST_SCREEN_MS = 1000;
-
-// One by one, behind the first screen, so that every screen opens once the network has gone.
-async function preloadScreens() {
-  for (const route of [...tabs, ...screens]) await preloadScreen(route);
-}
 
 function useNavigationTheme() {
   const { dark, colors } = useTheme();
@@ -33,11 +26,6 @@ function useNavigationTheme() {
 }
 
 export function SignedInApp() {
-  useEffect(() => {
-    const timer = setTimeout(preloadScreens, FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -56,9 +44,7 @@ export function SignedInApp() {
           />
         ))}
       </Stack.Navigator>
-      {background.map((Worker, index) => (
-        <Worker key={index} />
-      ))}
+      <Background />
     </NavigationContainer>
   );
 }

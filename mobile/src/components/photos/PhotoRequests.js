@@ -1,17 +1,14 @@
-import { lazy, Suspense, useEffect } from 'react';
+import { lazy, Suspense } from 'react';
 import { usePhotoRequest } from '../../services/photos';
 
 // Fetched behind the first screen, which should not wait for the camera's code.
-const loadSheet = () => import('./PhotoSourceSheet');
+export const loadPhotoSheet = () => import('./PhotoSourceSheet');
 const PhotoSourceSheet = lazy(async () => ({
-  default: (await loadSheet()).PhotoSourceSheet,
+  default: (await loadPhotoSheet()).PhotoSourceSheet,
 }));
 
 /** Answers `pickPhotos`. */
 export function PhotoRequests() {
   const request = usePhotoRequest((state) => state.request);
-  useEffect(() => {
-    loadSheet();
-  }, []);
   return <Suspense>{request && <PhotoSourceSheet {...request} />}</Suspense>;
 }

@@ -18,6 +18,7 @@ import { ResultsMap } from './components/ResultsMap';
 import { SearchCapsule } from './components/SearchCapsule';
 import { StoreList } from './components/StoreList';
 import { RESULTS_HEIGHT, useStyles } from './HomeScreen.styles';
+import { useHasBeenShown } from './useHasBeenShown';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 
 const CONTROLS_HEIGHT = 116;
@@ -45,8 +46,9 @@ function Search({ place }) {
   const query = useStoreSearch({ area, range, filters }, { persist: !mapArea });
 
   useRefreshOnReturn(query);
-  // The map is slow to set up, so the first results are painted before it.
-  const hasMap = useDeferredValue(query.isFetched || !query.isLoading, false);
+  // The map is slow to set up, so the first results, or a linked screen on top, come before it.
+  const isAnswered = query.isFetched || !query.isLoading;
+  const hasMap = useDeferredValue(useHasBeenShown() && isAnswered, false);
 
   const [listed, setListed] = useState(false);
   const [sheet, setSheet] = useState(null);

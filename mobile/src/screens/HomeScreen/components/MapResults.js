@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { FlatList, View } from 'react-native';
+import { useScreenWidth } from '../../../components/layout';
 import { Button, Panel, Skeleton, Text } from '../../../components/ui';
 import { Limits } from '../../../generated/limits';
 import { makeStyles, useTheme } from '../../../theme';
@@ -12,7 +13,7 @@ const MOSTLY_VISIBLE = { itemVisiblePercentThreshold: 60, minimumViewTime: 80 };
 
 function Cards({ query, onSelect }) {
   const { tabBar } = useTheme();
-  const [rowWidth, setRowWidth] = useState(0);
+  const rowWidth = useScreenWidth();
   const { results } = query.data;
   const width = rowWidth - 2 * tabBar.inset - (results.length > 1 ? PEEK : 0);
   const select = useCallback(
@@ -21,35 +22,26 @@ function Cards({ query, onSelect }) {
   );
 
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        setRowWidth((last) => nativeEvent.layout.width || last)
+    <FlatList
+      // Another search starts again at its first card.
+      key={results[0].id}
+      horizontal
+      data={results}
+      renderItem={({ item }) => <MapCard store={item} width={width} />}
+      initialNumToRender={2}
+      windowSize={5}
+      snapToInterval={width + GAP}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      viewabilityConfig={MOSTLY_VISIBLE}
+      onViewableItemsChanged={select}
+      onEndReached={() =>
+        query.hasNextPage &&
+        !query.isPlaceholderData &&
+        query.fetchNextPage({ cancelRefetch: false })
       }
-      style={{ minHeight: MAP_CARD_HEIGHT }}
-    >
-      {rowWidth > 0 && (
-        <FlatList
-          // Another search starts again at its first card.
-          key={results[0].id}
-          horizontal
-          data={results}
-          renderItem={({ item }) => <MapCard store={item} width={width} />}
-          initialNumToRender={3}
-          windowSize={5}
-          snapToInterval={width + GAP}
-          decelerationRate="fast"
-          showsHorizontalScrollIndicator={false}
-          viewabilityConfig={MOSTLY_VISIBLE}
-          onViewableItemsChanged={select}
-          onEndReached={() =>
-            query.hasNextPage &&
-            !query.isPlaceholderData &&
-            query.fetchNextPage({ cancelRefetch: false })
-          }
-          contentContainerStyle={{ gap: GAP, paddingHorizontal: tabBar.inset }}
-        />
-      )}
-    </View>
+      contentContainerStyle={{ gap: GAP, paddingHorizontal: tabBar.inset }}
+    />
   );
 }
 
