@@ -32,9 +32,7 @@ export const toPin = (
   isOwn: ownerId === viewerId,
 });
 
-export function toResult(store, criteria, viewerId) {
-  const { origin, range, categories } = criteria;
-  const days = range && countDays(range);
+function toResult(store, { origin, categories }, days, viewerId) {
   const items = store.tiles.map(readTile);
   return {
     city: store.city,
@@ -57,4 +55,10 @@ export function toResult(store, criteria, viewerId) {
     // Last, because Node 20 is many times slower at an object that starts with a spread.
     ...toPin(store, viewerId),
   };
+}
+
+/** The function that turns a found store into a result of this search. */
+export function resultMaker(criteria, viewerId) {
+  const days = criteria.range && countDays(criteria.range);
+  return (store) => toResult(store, criteria, days, viewerId);
 }

@@ -15,7 +15,7 @@ import { toCriteria } from './criteria';
 import { Extra } from './dto/search.dto';
 import { HintsService } from './hints.service';
 import { findNearest, findStores } from './queries/find-stores';
-import { toPin, toResult } from './search-views';
+import { resultMaker, toPin } from './search-views';
 
 const TIER = text({ max: 3, blank: true });
 const RANK = whole({
@@ -65,7 +65,7 @@ export class SearchService {
         chord,
         storeId,
       ],
-      (store) => toResult(store, criteria, viewerId),
+      resultMaker(criteria, viewerId),
     );
     if (cursor) return page;
 
