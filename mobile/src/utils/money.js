@@ -19,9 +19,15 @@ function formatter(locale, currency, digits) {
   return formatters.get(key);
 }
 
+const knownDigits = {};
+
 /** 2 for euros, 0 for yen, 3 for dinars. */
 export function minorDigits(currency) {
-  return formatter('en', currency).resolvedOptions().maximumFractionDigits;
+  knownDigits[currency] ??= formatter(
+    'en',
+    currency,
+  ).resolvedOptions().maximumFractionDigits;
+  return knownDigits[currency];
 }
 
 export function formatMoney(cents, currency, locale = languageTag) {

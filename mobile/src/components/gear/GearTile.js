@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles, styleOnce } from '../../theme';
 import { Icon, Photo, Stack, Tappable, Text } from '../ui';
 import { gearPrice } from './gearPrice';
 
 export function GearPrice({ item, variant = 'strong' }) {
+  'use memo';
   const { amount, unit } = gearPrice(item);
   return (
     <Text variant="caption" color="quiet">
@@ -32,7 +33,10 @@ export function GearTile({ item, caption, dimmed, width, onPress }) {
   'use memo';
   const styles = useStyles();
   return (
-    <Tappable onPress={onPress} style={[styles.tile, { width }]}>
+    <Tappable
+      onPress={onPress}
+      style={[styles.tile, styleOnce(`tile ${width}`, () => ({ width }))]}
+    >
       <Photo
         url={item.photoUrl}
         thumb

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bearer } from '../../api/client';
@@ -7,6 +6,7 @@ import { useOnline } from '../../state/network';
 import { useSession } from '../../state/session';
 import { makeStyles } from '../../theme';
 import { Icon } from './Icon';
+import { Picture } from './Picture';
 
 function sourceOf(url, thumb, token) {
   // The session goes to our own server only.
@@ -25,6 +25,7 @@ export function Photo({
   contentFit = 'cover',
   style,
 }) {
+  'use memo';
   const styles = useStyles();
   const token = useSession((state) => (isPrivate ? state.token : null));
   const source = useMemo(
@@ -38,7 +39,7 @@ export function Photo({
   return (
     <View style={[styles.frame, style]}>
       {source && failedAttempt !== attempt ? (
-        <Image
+        <Picture
           source={source}
           accessibilityLabel={label}
           accessible={Boolean(label)}

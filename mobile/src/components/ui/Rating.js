@@ -19,6 +19,7 @@ function Star({ filled, size }) {
 }
 
 export function Rating({ average, count }) {
+  'use memo';
   const figure = count ? average.toFixed(1) : 'New';
   const spoken = count
     ? `Rated ${figure} out of 5, ${plural(count, 'review')}`

@@ -21,6 +21,7 @@ import { useOpenResult } from '../useOpenResult';
 import { BasketOffer } from './BasketOffer';
 
 function OnlyMatch({ item, onPress }) {
+  'use memo';
   const styles = useStyles();
   const isLarge = useLargeText();
   return (
@@ -44,6 +45,7 @@ function OnlyMatch({ item, onPress }) {
 }
 
 export const StoreCard = memo(function StoreCard({ store }) {
+  'use memo';
   const styles = useStyles();
   const { space } = useTheme();
   const isLarge = useLargeText();

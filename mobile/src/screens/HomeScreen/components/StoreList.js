@@ -22,6 +22,9 @@ const SORTS = [
   { value: SearchSort.RATING, label: 'Best rated' },
 ];
 
+// A late page would have several cards drawn in one go, which stalls the scroll.
+const SCREENS_AHEAD = 3;
+
 const renderStore = ({ item }) => <StoreCard store={item} />;
 const cardShape = ({ items }) => items.length;
 
@@ -66,6 +69,7 @@ export function StoreList({ query, area, onChangePlace }) {
         query={shown}
         renderItem={renderStore}
         getItemType={cardShape}
+        onEndReachedThreshold={SCREENS_AHEAD}
         header={!hints && header}
         skeleton={<SkeletonList count={3} height={230} />}
         empty={
