@@ -23,6 +23,7 @@ function Face({ day }) {
       style={[
         styles.band,
         tone && { backgroundColor: tones[tone].wash },
+        !selected && (offered || !tone) && styles.alone,
         offered && !selected && styles.offered,
         selected && (taken ? styles.clash : styles.selected),
         opens && styles.opens,
@@ -69,11 +70,9 @@ const BAND = 40;
 const useStyles = makeStyles(({ colors, touch }) => ({
   cell: { alignSelf: 'stretch', height: touch, justifyContent: 'center' },
   band: { height: BAND, alignItems: 'center', justifyContent: 'center' },
-  offered: {
-    marginHorizontal: 2,
-    borderRadius: BAND / 2,
-    backgroundColor: colors.wash,
-  },
+  // A plain day has this shape too, unseen, so that offering it needs no new layout.
+  alone: { marginHorizontal: 2, borderRadius: BAND / 2 },
+  offered: { backgroundColor: colors.wash },
   selected: { backgroundColor: colors.fill },
   clash: { backgroundColor: colors.badWash },
   opens: {
