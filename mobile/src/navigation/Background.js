@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { queryClient } from '../api/queryClient';
 import { loadPhotoSheet } from '../components/photos/PhotoRequests';
 import { preloadScreen } from './lazyScreen';
-import { background, screens, tabs } from './registry';
+import { afterStart, background, screens, tabs } from './registry';
 
 const LULL_MS = 250;
 const LONGEST_WAIT_MS = 3000;
@@ -30,7 +30,7 @@ async function preloadCode() {
   await loadPhotoSheet();
 }
 
-/** The work that belongs to no screen. It lets the first screen go first. */
+/** The work that belongs to no screen. What can wait lets the first screen go first. */
 export function Background() {
   const [started, setStarted] = useState(false);
   useEffect(() => {
@@ -38,5 +38,6 @@ export function Background() {
     preloadCode();
     return undefined;
   }, [started]);
-  return started && background.map((Worker, index) => <Worker key={index} />);
+  const workers = started ? [...background, ...afterStart] : background;
+  return workers.map((Worker, index) => <Worker key={index} />);
 }

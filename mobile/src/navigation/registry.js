@@ -21,3 +21,6 @@ export const tabs = areas
   .map((tab) => ({ ...tab, component: lazyScreen(tab) }));
 
 export const background = areas.flatMap((area) => area.background);
+
+/** Background work that can wait for the first screen. */
+export const afterStart = areas.flatMap((area) => area.afterStart ?? []);

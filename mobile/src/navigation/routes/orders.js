@@ -41,4 +41,6 @@ export const tabs = [
   },
 ];
 
-export const background = [OrderUpdates, OfflineOrders];
+export const background = [OrderUpdates];
+
+export const afterStart = [OfflineOrders];

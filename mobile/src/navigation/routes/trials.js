@@ -60,4 +60,6 @@ export const tabs = [
   },
 ];
 
-export const background = [JournalSync];
+export const background = [];
+
+export const afterStart = [JournalSync];
