@@ -38,7 +38,7 @@ export function useLeaflet({ focus, insets, onView }) {
   });
 
   const fit = useEffectEvent((target) => {
-    if (container.current.clientWidth === 0) return;
+    if (target.getContainer().clientWidth === 0) return;
     const shown = shownFocus.current;
     steering.current = true;
     target.invalidateSize({ animate: false });
