@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { queryClient } from '../api/queryClient';
-import { loadPhotoSheet } from '../components/photos/PhotoRequests';
 import { preloadScreen } from './lazyScreen';
 import { afterStart, background, screens, tabs } from './registry';
 
@@ -25,9 +24,8 @@ function whenSettled(callback) {
 }
 
 // One by one, so that every screen opens once the network has gone.
-async function preloadCode() {
+async function preloadScreens() {
   for (const route of [...tabs, ...screens]) await preloadScreen(route);
-  await loadPhotoSheet();
 }
 
 /** The work that belongs to no screen. What can wait lets the first screen go first. */
@@ -35,7 +33,7 @@ export function Background() {
   const [started, setStarted] = useState(false);
   useEffect(() => {
     if (!started) return whenSettled(() => setStarted(true));
-    preloadCode();
+    preloadScreens();
     return undefined;
   }, [started]);
   const workers = started ? [...background, ...afterStart] : background;

@@ -1,14 +1,17 @@
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useEffect } from 'react';
 import { usePhotoRequest } from '../../services/photos';
 
 // Fetched behind the first screen, which should not wait for the camera's code.
-export const loadPhotoSheet = () => import('./PhotoSourceSheet');
+const loadSheet = () => import('./PhotoSourceSheet');
 const PhotoSourceSheet = lazy(async () => ({
-  default: (await loadPhotoSheet()).PhotoSourceSheet,
+  default: (await loadSheet()).PhotoSourceSheet,
 }));
 
 /** Answers `pickPhotos`. */
 export function PhotoRequests() {
   const request = usePhotoRequest((state) => state.request);
+  useEffect(() => {
+    loadSheet();
+  }, []);
   return <Suspense>{request && <PhotoSourceSheet {...request} />}</Suspense>;
 }
