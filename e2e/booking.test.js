@@ -79,6 +79,26 @@ test('acceptance check 5: 3 days at 5.00 total 16.50, with the deposit shown apa
   });
 });
 
+test('Book takes the days last tapped, also before the price has followed them', async () => {
+  const item = await market.listItem(provider);
+  const { start, end } = june(10, 12);
+  const app = await openItem(item, `?start=${start}&end=${end}`);
+  await app.see('€16.50 total');
+
+  const controls = await Promise.all(
+    [dayName('20 June'), dayName('24 June'), 'Book'].map((name) =>
+      app.control(name).elementHandle(),
+    ),
+  );
+  // Within one task, so that only the calendar is drawn between the taps.
+  await app.page.evaluate(async (buttons) => {
+    for (const button of buttons) await button.click();
+  }, controls);
+
+  await app.see('Continue to payment · €27.50');
+  expect(app.page.url()).toContain(`${YEAR}-06-20/${YEAR}-06-24`);
+});
+
 test('an item can be shared with its dates, and leads to a chat with its store', async () => {
   const item = await market.listItem(provider);
   const app = await openItem(

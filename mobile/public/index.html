@@ -25,7 +25,7 @@
       textarea {
         field-sizing: content;
       }
-      /* A covered screen keeps its size, or its lists would lose their place. */
+      /* A covered screen keeps its size, or its lists would lose their place. Its content is not laid out meanwhile. */
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
