@@ -11,12 +11,13 @@ ALTER TABLE stores ADD COLUMN "lowestDayCents" integer, ADD COLUMN "lowestWeekCe
   ADD COLUMN "lowestMonthCents" integer;
 
 -- Whoever changes an item holds its store's lock, so this sees all of the store's gear.
+-- Without the area, a plan made while the table was small would read the whole index.
 CREATE FUNCTION note_lowest_prices() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE stores SET ("lowestDayCents", "lowestWeekCents", "lowestMonthCents") = (day, week, month)
   FROM (
     SELECT min("pricePerDayCents"), min("pricePerWeekCents"), min("pricePerMonthCents") FROM items
-    WHERE "storeId" = NEW."storeId" AND status = 'active') AS lowest (day, week, month)
+    WHERE area = NEW.area AND "storeId" = NEW."storeId" AND status = 'active') AS lowest (day, week, month)
   WHERE id = NEW."storeId"
     AND ("lowestDayCents", "lowestWeekCents", "lowestMonthCents") IS DISTINCT FROM (day, week, month);
   RETURN NULL;
@@ -27,4 +28,4 @@ CREATE TRIGGER priced
 
 UPDATE stores SET ("lowestDayCents", "lowestWeekCents", "lowestMonthCents") = (
   SELECT min("pricePerDayCents"), min("pricePerWeekCents"), min("pricePerMonthCents") FROM items
-  WHERE "storeId" = stores.id AND status = 'active');
+  WHERE area = stores.area AND "storeId" = stores.id AND status = 'active');

@@ -2,6 +2,7 @@ import { empty, sql } from '../../common/database/sql';
 import { filtersOf, itemMatches } from './item-conditions';
 import { LOWEST_PRICES, rentOrder } from './rent-order';
 import {
+  chordToStore,
   hasGear,
   isAfter,
   isInBox,
@@ -25,16 +26,18 @@ function basketRents(criteria, matches, partial) {
     GROUP BY area, "storeId" HAVING count(*) >= ${partial ? 1 : criteria.categories.length}::int`;
 }
 
-/** For each store nearby, a rent that it cannot beat on any dates. */
+/** For each store nearby, a rent that it cannot beat on any dates, and how far it is if that is at hand. */
 function floors(criteria, partial) {
   if (filtersOf(criteria).length === 0) {
     return sql`
-      SELECT id AS "storeId", currency, ${rentOrder(criteria, LOWEST_PRICES)} AS rent FROM stores
-      WHERE status = 'active' AND "lowestDayCents" IS NOT NULL AND ${isInBox(criteria)}`;
+      SELECT id AS "storeId", currency, ${rentOrder(criteria, LOWEST_PRICES)} AS rent,
+        ${chordToStore(criteria)} AS far
+      FROM stores WHERE status = 'active' AND "lowestDayCents" IS NOT NULL AND ${isInBox(criteria)}`;
   }
   // A partial store may end up with a single category free.
   const rentsOf = partial ? lowestRents : basketRents;
-  return sweep(criteria, (matches) => rentsOf(criteria, matches));
+  return sql`
+    SELECT *, 0 AS far FROM (${sweep(criteria, (matches) => rentsOf(criteria, matches))}) AS swept`;
 }
 
 // Amounts in two currencies cannot be compared, so each is a tier. The nearest store's leads.
@@ -44,6 +47,9 @@ const tierOf = (criteria) => sql`
         ${storesWhere(criteria, sql`true`)} ORDER BY chord FETCH FIRST ROW WITH TIES) AS nearest
       ORDER BY id LIMIT 1)
     THEN '' ELSE currency END`;
+
+// Roughly the order of results, as one number, which sorts several times faster than three.
+const PROMISE = sql`length(tier) * 1e13::float8 + rent + far / 100`;
 
 /**
  * Calendars are the costly part. No store can be cheaper than its floor, so any
@@ -61,12 +67,12 @@ export function cheapestStores(criteria, { partial, after }, count) {
 
   return sql`
     WITH floors AS MATERIALIZED (
-      SELECT "storeId", ${tierOf(criteria)} AS tier, rent
+      SELECT "storeId", ${tierOf(criteria)} AS tier, rent, far
       FROM (${floors(criteria, partial)}) AS found),
     ceiling AS MATERIALIZED (
       SELECT tier, rank, chord FROM (
         SELECT * FROM (
-          ${priced(sql`SELECT * FROM floors ORDER BY tier, rent OFFSET 0`)} LIMIT ${3 * count}) AS likely
+          ${priced(sql`SELECT * FROM floors ORDER BY ${PROMISE} OFFSET 0`)} LIMIT ${2 * count}) AS likely
         ORDER BY ${STORE_ORDER} LIMIT ${count}) AS best
       ORDER BY tier DESC, rank DESC, chord DESC LIMIT 1)
     SELECT *, false AS unchecked FROM (${priced(

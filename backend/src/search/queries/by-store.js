@@ -21,7 +21,8 @@ const SORTS = {
 };
 
 // By then, matches are so scarce that a sweep is cheaper than probing on.
-const probesFor = (count) => 300 + 10 * count;
+const probesFor = ({ categories }, count) =>
+  100 + 10 * count * Math.max(1, categories.length);
 
 const ranked = ({ sort }, stores) =>
   sql`SELECT s.*, ''::text AS tier, ${SORTS[sort].rank} AS rank FROM ${stores}`;
@@ -39,7 +40,7 @@ export function walkStores(criteria, { partial, after }, count) {
   const walk = (source, by) => sql`
     SELECT * FROM (
       SELECT *,
-        row_number() OVER (ORDER BY ${by} ROWS UNBOUNDED PRECEDING) > ${probesFor(count)}::int AS unchecked
+        row_number() OVER (ORDER BY ${by} ROWS UNBOUNDED PRECEDING) > ${probesFor(criteria, count)}::int AS unchecked
       FROM (${source}) AS s WHERE ${isAfter(after)}) AS s
     WHERE unchecked OR (${storeMatches(criteria)} AND ${hasGear(criteria, partial)})
     ORDER BY ${by}`;

@@ -16,11 +16,14 @@ const centreOf = ({ origin }) =>
 export const isInBox = (criteria) => sql`"earthPosition" <@ (
   SELECT cube_enlarge(${centreOf(criteria)}, ${chordOf(criteria.radiusKm)}, 3))`;
 
+export const chordToStore = (criteria) =>
+  sql`"earthPosition" <-> (SELECT ${centreOf(criteria)})`;
+
 /** Active stores, each with its `chord` from the origin. */
 export const storesWhere = (criteria, condition) => sql`
   SELECT id, area, "ownerId", name, city, currency, "publicLat", "publicLng", "ratingAvg",
     "ratingCount", "timeZone", "noticeDays", away, "deliveryRadiusKm",
-    "earthPosition" <-> (SELECT ${centreOf(criteria)}) AS chord
+    ${chordToStore(criteria)} AS chord
   FROM stores WHERE status = 'active' AND ${condition}`;
 
 /** The active store that a `candidate` row names, if there is one. */
