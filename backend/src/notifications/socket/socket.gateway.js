@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { WebSocketGateway } from '@nestjs/websockets';
@@ -15,6 +16,9 @@ import { FrameRouter } from './frame-router';
 
 const AUTH_TIMEOUT_MS = 5000;
 const HEARTBEAT_MS = 30_000;
+// Pinging thousands of sockets at once would hold up every message for 150 ms.
+const PINGS_AT_ONCE = 100;
+const PING_PAUSE_MS = 20;
 
 /** Opens and closes sockets. None outlives its session or its peer. */
 @WebSocketGateway({ path: '/ws', maxPayload: Limits.frameBytes })
@@ -71,9 +75,12 @@ export class SocketGateway {
   }
 
   @Interval(HEARTBEAT_MS)
-  heartbeat() {
-    for (const connection of this.#connections) connection.checkPulse();
+  async heartbeat() {
     this.#sessionCheck.tick();
+    for (const [index, connection] of [...this.#connections].entries()) {
+      connection.checkPulse();
+      if ((index + 1) % PINGS_AT_ONCE === 0) await sleep(PING_PAUSE_MS);
+    }
   }
 
   #signedIn() {
